@@ -1,0 +1,13 @@
+import { readMeasurement, type MeasurementSource } from './measurement';
+import { removeFloatError } from './removeFloatError';
+import { PROTAMINE_CT_RATIO } from './ruleConstants';
+
+/** Whether INTEM CT ÷ HEPTEM CT is at least `PROTAMINE_CT_RATIO`; `null` when either is blank. */
+export function reachesProtamineRatio(source: MeasurementSource): boolean | null {
+  const intemCt = readMeasurement(source, 'INTEM.ct');
+  const heptemCt = readMeasurement(source, 'HEPTEM.ct');
+  if (!intemCt || !heptemCt) return null;
+
+  // Multiplied rather than divided, because a HEPTEM CT of 0 is accepted input.
+  return intemCt.value >= removeFloatError(heptemCt.value * PROTAMINE_CT_RATIO);
+}
