@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 
-import { ANDROID_STORAGE_LIMIT_MB } from '../../plugins/androidStorageLimit';
+import gradleProperties from '../../plugins/gradleProperties.json';
 import type { KeyValueStorage } from '../../src/adapters/storage/KeyValueStorage';
 
 const BYTES_PER_MB = 1024 * 1024;
@@ -56,7 +56,7 @@ export class FakeAsyncStorage implements KeyValueStorage {
 
   constructor({
     entries = {},
-    maxTotalBytes = ANDROID_STORAGE_LIMIT_MB * BYTES_PER_MB,
+    maxTotalBytes = Number(gradleProperties.AsyncStorage_db_size_in_MB) * BYTES_PER_MB,
   }: { entries?: Record<string, string>; maxTotalBytes?: number } = {}) {
     this.maxTotalBytes = maxTotalBytes;
     for (const [key, value] of Object.entries(entries)) this.writeRow(key, value);
