@@ -1,5 +1,5 @@
 import { AMPLITUDE_PARAMS } from '../entities/channel';
-import type { ChannelLimits } from '../entities/rangeSet';
+import type { ChannelLimits, Limits } from '../entities/rangeSet';
 import { createClotShape } from './createClotShape';
 
 export interface ReferenceBand {
@@ -8,15 +8,24 @@ export interface ReferenceBand {
 }
 
 // Where the band ends on a side that has no limit.
-const FALLBACK_SHORTEST_CT_SECONDS = 38;
-const FALLBACK_LONGEST_CT_SECONDS = 600;
+const FALLBACK_CT_SECONDS = { low: 38, high: 79 };
 const FALLBACK_HIGHEST_MCF_MM = 80;
+
+/**
+ * A high limit alone, such as FIBTEM's 600 s, marks a flat trace and is no reference interval.
+ * A band that started that late would contain the first minutes of a deficient clot.
+ */
+function getCtRange({ low, high }: Limits): { low: number; high: number } {
+  if (low === null) return FALLBACK_CT_SECONDS;
+  return { low, high: high ?? Math.max(low, FALLBACK_CT_SECONDS.high) };
+}
 
 /** The area between the slowest, weakest curve and the fastest, firmest curve that `limits` allow. */
 export function buildReferenceBand(limits: ChannelLimits): ReferenceBand {
   const { ct, cft, a5, a10, mcf, ml } = limits;
+  const ctRange = getCtRange(ct);
   const weakest = createClotShape({
-    ct: ct.high ?? FALLBACK_LONGEST_CT_SECONDS,
+    ct: ctRange.high,
     cft: cft.high,
     a5: a5.low,
     a10: a10.low,
@@ -24,7 +33,7 @@ export function buildReferenceBand(limits: ChannelLimits): ReferenceBand {
     ml: ml.high ?? 0,
   });
   const firmest = createClotShape({
-    ct: ct.low ?? FALLBACK_SHORTEST_CT_SECONDS,
+    ct: ctRange.low,
     cft: cft.low,
     a5: a5.high,
     a10: a10.high,
