@@ -1,0 +1,121 @@
+import { sortBy } from '../collections';
+
+/** Coordinates along and across the lines, relative to the center of the page. */
+export interface Point {
+  along: number;
+  across: number;
+}
+
+/**
+ * Lines that are parallel on the page and meet at a vanishing point in the photo:
+ * `across = offset + (slope + convergence * offset) * along`.
+ */
+export interface LineFamily {
+  slope: number;
+  convergence: number;
+  /** The number of aligned point pairs, relative to the best family. */
+  support: number;
+}
+
+interface PointPair {
+  slope: number;
+  offset: number;
+  /** The slope error at which the two points are no longer aligned, in bins. */
+  toleranceBins: number;
+}
+
+export const UNTILTED_LINES: LineFamily = { slope: 0, convergence: 0, support: 1 };
+
+// 22 degrees.
+const MAX_SLOPE = 0.4;
+const SLOPE_STEP = 0.004;
+// The relative change of scale between the center of the page and its edge.
+const MAX_FORESHORTENING = 0.21;
+const FORESHORTENING_STEP = 0.015;
+const ALIGNMENT_TOLERANCE = 0.4;
+const MIN_PAIR_DISTANCE = 1.5;
+// Among equally supported families, the least distorted one wins.
+const DISTORTION_PENALTY = 0.3;
+
+const BIN_COUNT = 2 * Math.round(MAX_SLOPE / SLOPE_STEP) + 1;
+const MAX_TOLERANCE_BINS = Math.ceil(ALIGNMENT_TOLERANCE / MIN_PAIR_DISTANCE / SLOPE_STEP);
+
+function collectPairs(points: readonly Point[]): PointPair[] {
+  const pairs: PointPair[] = [];
+  for (const first of points) {
+    for (const second of points) {
+      const distance = second.along - first.along;
+      if (distance < MIN_PAIR_DISTANCE) continue;
+      const slope = (second.across - first.across) / distance;
+      if (slope > MAX_SLOPE || slope < -MAX_SLOPE) continue;
+      const toleranceBins = Math.ceil(ALIGNMENT_TOLERANCE / distance / SLOPE_STEP);
+      pairs.push({ slope, offset: first.across - slope * first.along, toleranceBins });
+    }
+  }
+  return pairs;
+}
+
+/**
+ * A Hough transform: each pair votes for the slopes near its own with a triangular weight. A triangle is
+ * three second differences, so a vote costs the same at any tolerance.
+ */
+function countVotesBySlope(pairs: readonly PointPair[], convergence: number): number[] {
+  const differences = new Float64Array(BIN_COUNT + 2 * MAX_TOLERANCE_BINS);
+  for (const { slope, offset, toleranceBins } of pairs) {
+    const bin = Math.round((slope - convergence * offset + MAX_SLOPE) / SLOPE_STEP);
+    if (bin < 0 || bin >= BIN_COUNT) continue;
+    const peakIndex = bin + MAX_TOLERANCE_BINS;
+    const weight = 1 / toleranceBins;
+    differences[peakIndex - toleranceBins]! += weight;
+    differences[peakIndex]! -= 2 * weight;
+    differences[peakIndex + toleranceBins]! += weight;
+  }
+  const votes: number[] = [];
+  let gradient = 0;
+  let voteCount = 0;
+  for (const difference of differences) {
+    votes.push(voteCount);
+    gradient += difference;
+    voteCount += gradient;
+  }
+  return votes.slice(MAX_TOLERANCE_BINS, MAX_TOLERANCE_BINS + BIN_COUNT);
+}
+
+function findBestFamilyBySlope(pairs: readonly PointPair[], pageRadius: number): LineFamily[] {
+  const families: LineFamily[] = [];
+  const stepCount = Math.round(MAX_FORESHORTENING / FORESHORTENING_STEP);
+  for (let step = -stepCount; step <= stepCount; step += 1) {
+    const foreshortening = step * FORESHORTENING_STEP;
+    const convergence = foreshortening / pageRadius;
+    countVotesBySlope(pairs, convergence).forEach((voteCount, bin) => {
+      const slope = bin * SLOPE_STEP - MAX_SLOPE;
+      const support = voteCount * (1 - DISTORTION_PENALTY * (Math.abs(slope) + Math.abs(foreshortening)));
+      if (support > (families[bin]?.support ?? -Infinity)) families[bin] = { slope, convergence, support };
+    });
+  }
+  return families;
+}
+
+/**
+ * The families of lines that align the most points, best first. Points are paired only within their set.
+ * A regular table has several, because a slope that skips one row per column also aligns its cells.
+ */
+export function fitLineFamilies(pointSets: readonly Point[][], pageRadius: number): LineFamily[] {
+  const pairs = pointSets.flatMap(collectPairs);
+  if (pairs.length === 0) return [UNTILTED_LINES];
+  const families = findBestFamilyBySlope(pairs, pageRadius);
+  const peaks = families.filter(
+    ({ support }, bin) =>
+      support > (families[bin - 1]?.support ?? 0) && support >= (families[bin + 1]?.support ?? 0),
+  );
+  const bestSupport = Math.max(...peaks.map(({ support }) => support));
+  return sortBy(peaks, ({ support }) => -support).map((peak) => ({
+    ...peak,
+    support: peak.support / bestSupport,
+  }));
+}
+
+/** The `offset` of the line of `family` that passes through the point. */
+export function getLineOffset(family: LineFamily, along: number, across: number): number {
+  return (across - family.slope * along) / (1 + family.convergence * along);
+}

@@ -1,0 +1,86 @@
+import { groupColumns, mergeExtents, type Extent } from '../geometry/extent';
+import { assignChannels } from './assignChannels';
+import { collectLabelRows, type LabelRow } from './collectLabelRows';
+import { findHeadersAbove, spansHeader } from './findPanelHeaders';
+import { findPanels, type Panel } from './findPanels';
+import type { LabelLayout } from './groupLabels';
+import { matchColumns } from './matchColumns';
+import type { ChannelItem, LabelItem, Page } from './page';
+import { createReadings, isReference, type Cell, type Reading } from './reading';
+import { createRowCell, selectRowValues } from './selectRowValues';
+
+// The assumed width of a panel whose values are all blank.
+const BLANK_ROW_WIDTH = 12;
+
+function getRowExtent(
+  { label, items, rightLimit }: LabelRow,
+  cells: readonly Cell[],
+  hasBlockValues: boolean,
+): Extent {
+  if (!hasBlockValues)
+    return { left: label.left, right: Math.min(rightLimit, label.right + BLANK_ROW_WIDTH) };
+  return mergeExtents([label, ...cells.map(({ number }) => number), ...items.filter(isReference)]);
+}
+
+/** The channel names over the rows of `panel`, if there are several: its columns are then channels. */
+function findColumnHeaders(
+  page: Page,
+  panel: Panel,
+  panels: readonly Panel[],
+  rows: readonly LabelRow[],
+  rowPitch: number,
+): ChannelItem[] {
+  const extent = { left: panel.left, right: Math.max(...rows.map(({ rightLimit }) => rightLimit)) };
+  const panelsToTheRight = panels.filter(({ left, bottom }) => left > panel.right && bottom >= panel.top);
+  const headers = findHeadersAbove(page, panel, extent, rowPitch).filter(
+    (header) => !panelsToTheRight.some((other) => spansHeader(other, header)),
+  );
+  return headers.length > 1 ? headers : [];
+}
+
+function readChannelColumns(rows: readonly LabelRow[], headers: readonly ChannelItem[]): Reading[] {
+  const columns = groupColumns(rows.flatMap(({ numbers }) => numbers));
+  const columnHeaders = matchColumns(headers, columns);
+  return headers.flatMap((header) => {
+    const numbers = new Set(
+      columns.flatMap(({ cells }, index) => (columnHeaders[index] === header ? cells : [])),
+    );
+    return rows.flatMap((row) => {
+      const cells = row.numbers
+        .filter((number) => numbers.has(number))
+        .map((number) => createRowCell(row, number));
+      return createReadings(row.label, { header, doubts: [] }, cells);
+    });
+  });
+}
+
+/** Reads the page as labels with their values to the right: panels, laboratory rows and channel columns. */
+export function readValuesBesideLabels(
+  page: Page,
+  layout: LabelLayout,
+  rowChannels: ReadonlyMap<LabelItem, ChannelItem>,
+): Reading[] {
+  const entries = new Map<LabelItem, { row: LabelRow; cells: Cell[]; extent: Extent }>();
+  for (const block of layout.blocks) {
+    const rows = collectLabelRows(page, block, layout);
+    const cellsByLabel = selectRowValues(rows);
+    const hasBlockValues = rows.some(({ numbers }) => numbers.length > 0);
+    for (const row of rows) {
+      const cells = cellsByLabel.get(row.label) ?? [];
+      entries.set(row.label, { row, cells, extent: getRowExtent(row, cells, hasBlockValues) });
+    }
+  }
+
+  const panels = findPanels(page, layout, (label) => entries.get(label)?.extent ?? label);
+  const matches = assignChannels(page, panels, rowChannels, layout.rowPitch);
+  return panels.flatMap((panel) => {
+    const panelEntries = panel.labels
+      .map((label) => entries.get(label))
+      .filter((entry) => entry !== undefined);
+    const rows = panelEntries.map(({ row }) => row);
+    const hasRowChannel = panel.labels.some((label) => rowChannels.has(label));
+    const columnHeaders = hasRowChannel ? [] : findColumnHeaders(page, panel, panels, rows, layout.rowPitch);
+    if (columnHeaders.length > 0) return readChannelColumns(rows, columnHeaders);
+    return panelEntries.flatMap(({ row, cells }) => createReadings(row.label, matches.get(row.label), cells));
+  });
+}

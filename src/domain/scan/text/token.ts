@@ -1,0 +1,71 @@
+import type { Channel, Param } from '../../entities/channel';
+
+export type Unit = 's' | 'mm' | '%' | 'other';
+
+/** `channel` is `null` for an unsupported test (NATEM), a list of names, or an ambiguous misread. */
+export interface ChannelToken {
+  kind: 'channel';
+  channel: Channel | null;
+  isMisread: boolean;
+}
+
+/** `param` is `null` for a parameter that the app does not use (A20, LI30). */
+export interface LabelToken {
+  kind: 'label';
+  param: Param | null;
+  isMisread: boolean;
+}
+
+export interface NumberToken {
+  kind: 'number';
+  /** Digits and separators, after correction of letters that resemble digits. */
+  digits: string;
+  /** The unit that directly follows the digits. */
+  unit: Unit | null;
+  /** `probable`: the letter O stood for 0. `doubtful`: any other letter or stray mark in the number. */
+  legibility: 'exact' | 'probable' | 'doubtful';
+  /** The number follows a comparison sign. */
+  isBound: boolean;
+}
+
+export interface UnitToken {
+  kind: 'unit';
+  unit: Unit;
+}
+
+export interface PlainToken {
+  kind:
+    | 'range'
+    | 'blank'
+    | 'asterisk'
+    // The heading of a column of reference limits.
+    | 'referenceHeading'
+    // The name of something other than a parameter (`ST:`, `Patient:`); what follows is not a result.
+    | 'caption'
+    // Dates, flags and punctuation.
+    | 'ignored'
+    | 'unknown';
+}
+
+export type Token = ChannelToken | LabelToken | NumberToken | UnitToken | PlainToken;
+
+/** `start` and `end` are character offsets; `end` is exclusive. */
+export interface TokenSpan {
+  token: Token;
+  start: number;
+  end: number;
+}
+
+/** `pattern` is sticky. */
+export interface TokenRule {
+  pattern: RegExp;
+  createToken: (match: RegExpExecArray) => Token;
+}
+
+/** In `source`, `_` stands for an optional space, because recognizers often join words. */
+export function createRule(source: string, token: Token | TokenRule['createToken'], flags = 'i'): TokenRule {
+  return {
+    pattern: new RegExp(source.replace(/_/g, ' ?'), `${flags}y`),
+    createToken: typeof token === 'function' ? token : () => token,
+  };
+}
