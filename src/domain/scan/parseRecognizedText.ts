@@ -9,6 +9,7 @@ import { createPage } from './layout/page';
 import { readLines } from './layout/readLines';
 import { readValuesBelowLabels } from './layout/readValuesBelowLabels';
 import { readValuesBesideLabels } from './layout/readValuesBesideLabels';
+import { scoreLabelOrder } from './layout/scoreLabelOrder';
 import {
   getConfidenceLevel,
   SCAN_REASONS,
@@ -36,9 +37,11 @@ function readBoxes(boxes: readonly WordBox[]): ResolvedFields {
     const page = createPage(words, tokenize);
     const layout = groupLabels(page);
     const rowChannels = findRowChannels(page, layout.blocks);
+    const orderScore = scoreLabelOrder(page, layout);
     return [readValuesBesideLabels, readValuesBelowLabels].map((readValues) => ({
       fields: resolveFields(readValues(page, layout, rowChannels)),
       support,
+      orderScore,
     }));
   });
   return selectHypothesis(hypotheses);

@@ -19,15 +19,17 @@ export interface AssessedValue {
 interface PageStyle {
   hasAdjacentUnits: boolean;
   hasUnits: boolean;
-  hasDecimals: boolean;
+  /** The units whose values always have a decimal, even when it is 0. */
+  fixedPointUnits: Set<Unit>;
 }
 
 const MAX_UNIT_GAP = 2.5;
 const MAX_SPLIT_DIGIT_GAP = 0.7;
 const MIN_UNIT_SHARE = 0.3;
-const MIN_DECIMAL_SHARE = 0.7;
+const MIN_FIXED_POINT_COUNT = 3;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SEPARATOR_PATTERN = /[.,]/;
+const ZERO_DECIMAL_PATTERN = /[.,]0$/;
 // A leading zero, or a second decimal, which is usually the flag L read as 1.
 const MALFORMED_PATTERN = /^0\d|[.,]\d[1-9]$/;
 // `s` is read as 5, and `%` as 96 or as one of its digits.
@@ -48,12 +50,16 @@ function getUnits(cell: Cell): Unit[] {
   return cell.context.flatMap(({ token }) => (token.kind === 'unit' ? [token.unit] : []));
 }
 
-function detectPageStyle(cells: readonly Cell[]): PageStyle {
+function detectPageStyle(readings: readonly Reading[]): PageStyle {
+  const cells = readings.map(({ cell }) => cell).filter((cell) => cell !== null);
+  const fixedPointReadings = readings.filter(
+    ({ cell }) => cell && ZERO_DECIMAL_PATTERN.test(cell.number.token.digits),
+  );
+  const isFixedPoint = fixedPointReadings.length >= MIN_FIXED_POINT_COUNT;
   return {
     hasAdjacentUnits: getShare(cells, (cell) => getAdjacentUnit(cell) !== null) >= MIN_UNIT_SHARE,
     hasUnits: getShare(cells, (cell) => getUnits(cell).length > 0) >= MIN_UNIT_SHARE,
-    hasDecimals:
-      getShare(cells, ({ number }) => SEPARATOR_PATTERN.test(number.token.digits)) >= MIN_DECIMAL_SHARE,
+    fixedPointUnits: new Set(isFixedPoint ? fixedPointReadings.map(({ param }) => PARAM_UNITS[param]) : []),
   };
 }
 
@@ -88,9 +94,9 @@ function isSplitNumber({ number, context }: Cell): boolean {
   });
 }
 
-function assessDigits(cell: Cell, style: PageStyle): Doubt[] {
+function assessDigits(cell: Cell, param: Param, style: PageStyle): Doubt[] {
   const { digits, legibility } = cell.number.token;
-  const hasLostSeparator = style.hasDecimals && !SEPARATOR_PATTERN.test(digits);
+  const hasLostSeparator = style.fixedPointUnits.has(PARAM_UNITS[param]) && !SEPARATOR_PATTERN.test(digits);
   if (
     legibility === 'doubtful' ||
     hasLostSeparator ||
@@ -116,7 +122,7 @@ function assessValue(
   style: PageStyle,
 ): AssessedValue {
   const { token, box } = cell.number;
-  const doubts = [...labelDoubts, ...cell.doubts, ...assessDigits(cell, style)];
+  const doubts = [...labelDoubts, ...cell.doubts, ...assessDigits(cell, param, style)];
   const digitsWithoutUnit = removeMisreadUnit(cell, param, style);
   doubts.push(
     ...(digitsWithoutUnit === null
@@ -140,7 +146,7 @@ function assessValue(
 
 /** Converts each reading that has a number to a value, with the doubts that its text and unit raise. */
 export function assessValues(readings: readonly Reading[]): AssessedValue[] {
-  const style = detectPageStyle(readings.map(({ cell }) => cell).filter((cell) => cell !== null));
+  const style = detectPageStyle(readings);
   return readings
     .flatMap((reading) => (reading.cell ? [assessValue(reading, reading.cell, style)] : []))
     .filter(({ value }) => Number.isFinite(value));

@@ -11,26 +11,31 @@ type FieldValues = ReadonlyMap<FieldKey, number>;
 
 // These limits detect lost or added digits. They are far outside every reference range and diagnose nothing.
 const MIN_TIME_SECONDS = { ct: 20, cft: 10 };
-const MAX_GROWTH_FACTOR = 3;
-const MAX_GROWTH_MARGIN_MM = 6;
+const MAX_GROWTH_FACTOR = 2;
+const MAX_GROWTH_MARGIN_MM = 5;
 const MAX_DECLINE_WITHOUT_LYSIS_MM = 2;
 const MAX_ML_WITHOUT_LYSIS_PERCENT = 15;
 // CFT is the time to reach this amplitude.
 const CFT_AMPLITUDE_MM = 20;
 
+function getMaxNextAmplitude(amplitudeMm: number): number {
+  return MAX_GROWTH_FACTOR * amplitudeMm + MAX_GROWTH_MARGIN_MM;
+}
+
 function findChannelContradictions(values: FieldValues, channel: Channel): Param[] {
   // A comparison with NaN is false, so a missing value contradicts nothing.
   const getValue = (param: Param) => values.get(toFieldKey(channel, param)) ?? NaN;
-  const growsTooFast = (earlier: Param, later: Param) =>
-    getValue(later) > MAX_GROWTH_FACTOR * getValue(earlier) + MAX_GROWTH_MARGIN_MM;
+  const maxA10 = getMaxNextAmplitude(getValue('a5'));
+  const maxMcf = getMaxNextAmplitude(getValue('a10'));
   const hasLysis = getValue('ml') > MAX_ML_WITHOUT_LYSIS_PERCENT;
 
   const params: Param[] = [];
   if (getValue('ct') < MIN_TIME_SECONDS.ct) params.push('ct');
   if (getValue('cft') < MIN_TIME_SECONDS.cft) params.push('cft');
-  if (getValue('a5') > getValue('mcf')) params.push('a5', 'mcf');
-  if (getValue('a10') > getValue('mcf') || growsTooFast('a10', 'mcf')) params.push('a10', 'mcf');
-  if (growsTooFast('a5', 'a10')) params.push('a5', 'a10');
+  if (getValue('a5') > getValue('mcf') || getValue('mcf') > getMaxNextAmplitude(maxA10))
+    params.push('a5', 'mcf');
+  if (getValue('a10') > getValue('mcf') || getValue('mcf') > maxMcf) params.push('a10', 'mcf');
+  if (getValue('a10') > maxA10) params.push('a5', 'a10');
   if (!hasLysis && getValue('a5') > getValue('a10') + MAX_DECLINE_WITHOUT_LYSIS_MM) params.push('a5', 'a10');
   if (getValue('cft') > 0 && getValue('mcf') < CFT_AMPLITUDE_MM) params.push('cft', 'mcf');
   return params;

@@ -9,6 +9,8 @@ export interface Hypothesis {
   fields: ResolvedFields;
   /** From 0 to 1: how well the geometry alone supports the assumption. */
   support: number;
+  /** From 0 to 1: how usual the order of the labels is. */
+  orderScore: number;
 }
 
 // Pairing labels with the wrong row produces these; other doubts are independent of the geometry.
@@ -25,11 +27,11 @@ function scoreField(field: AssessedValue | null): number {
   return isMispaired ? MISPAIRED_VALUE_SCORE : 1;
 }
 
-function scoreHypothesis({ fields, support }: Hypothesis): number {
+function scoreHypothesis({ fields, support, orderScore }: Hypothesis): number {
   const scores = Array.from(fields.values(), scoreField);
   const total = scores.reduce((sum, score) => sum + score, 0);
   // The floor keeps a reading whose every value is doubtful ahead of one that finds nothing.
-  return support * Math.max(total, BLANK_FIELD_SCORE * (scores.length + countValues(fields)));
+  return support * orderScore * Math.max(total, BLANK_FIELD_SCORE * (scores.length + countValues(fields)));
 }
 
 function countValues(fields: ResolvedFields): number {

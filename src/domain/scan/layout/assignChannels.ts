@@ -4,6 +4,7 @@ import {
   findDoubtfulPanels,
   findHeadersAbove,
   findHeadersBeside,
+  getHeaderExtent,
   matchOffsetHeaders,
 } from './findPanelHeaders';
 import type { Panel } from './findPanels';
@@ -42,7 +43,7 @@ function matchPanelsByHeaders(
     const sideHeaders = findHeadersBeside(page, panel, panels);
     const isBeside = sideHeaders.length > 0;
     const header = findUnanimousHeader(
-      isBeside ? sideHeaders : findHeadersAbove(page, panel, panel, rowPitch),
+      isBeside ? sideHeaders : findHeadersAbove(page, panel, getHeaderExtent(panel, panels), rowPitch),
     );
     if (!header) continue;
     matches.set(panel, { header, doubts: [] });

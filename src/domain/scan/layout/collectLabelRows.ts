@@ -1,11 +1,13 @@
 import { getShare, takeWhile } from '../collections';
-import { getCenterX, getHorizontalGap, groupColumns, type Column } from '../geometry/extent';
+import { getCenterX, getHorizontalGap, groupColumns, ROW_TOLERANCE, type Column } from '../geometry/extent';
+import type { Token } from '../text/token';
 import type { LabelGroup, LabelLayout } from './groupLabels';
 import { isAxisNumber } from './isAxisNumber';
 import {
   getRowNeighbors,
   isLabel,
   isNumber,
+  sliceBand,
   type Item,
   type LabelItem,
   type NumberItem,
@@ -24,9 +26,21 @@ export interface LabelRow {
   rightLimit: number;
 }
 
-const MIN_REFERENCE_SHARE = 0.3;
-const MIN_UNIT_SHARE = 0.5;
+const MAX_ADJACENT_GAP = 1.5;
+const MAX_REFERENCE_SHARE = 0.3;
+const MAX_REFERENCE_SHARE_WITH_UNITS = 0.6;
+const MAX_UNIT_SHARE = 0.5;
 const MAX_HEADING_DISTANCE = 4;
+
+/** Whether `number` is written directly after its label, as in a sentence, rather than in a column. */
+export function followsLabel({ label, items }: LabelRow, number: NumberItem): boolean {
+  const leadingItems = items.slice(0, items.indexOf(number));
+  const lastItem = leadingItems[leadingItems.length - 1] ?? label;
+  return (
+    getHorizontalGap(lastItem, number) < MAX_ADJACENT_GAP &&
+    leadingItems.every(({ token }) => token.kind === 'channel' || token.kind === 'asterisk')
+  );
+}
 
 /** A neighboring block ends the row even where its label on that row was not read. */
 function findRightLimit(label: LabelItem, { blocks, rowPitch }: LabelLayout): number {
@@ -44,7 +58,10 @@ function createLabelRow(page: Page, label: LabelItem, layout: LabelLayout): Labe
   const rightLimit = findRightLimit(label, layout);
   const items = takeWhile(
     getRowNeighbors(page, label).after,
-    (item) => !isLabel(item) && item.token.kind !== 'caption' && getCenterX(item) < rightLimit,
+    (item) =>
+      !isLabel(item) &&
+      item.token.kind !== 'caption' &&
+      (getCenterX(item) < rightLimit || getHorizontalGap(label, item) < MAX_ADJACENT_GAP),
   );
   const numbers = items
     .filter(isNumber)
@@ -52,38 +69,48 @@ function createLabelRow(page: Page, label: LabelItem, layout: LabelLayout): Labe
   return { label, items, numbers, rightLimit };
 }
 
-/** A bare number among ranges is part of a range, and one among units is a misread unit (`96` for `%`). */
-function holdsNoResults(column: Column<Item>, headings: readonly Item[]): boolean {
-  if (column.cells.some((item) => isNumber(item) && !isReference(item) && item.token.unit !== null))
-    return false;
-  return (
-    getShare(column.cells, isReference) >= MIN_REFERENCE_SHARE ||
-    getShare(column.cells, ({ token }) => token.kind === 'unit') >= MIN_UNIT_SHARE ||
-    headings.some((heading) => getHorizontalGap(heading, column) < 0)
+/** A number among ranges is part of a range, and one among units is a misread unit (`96` for `%`). */
+function holdsResults({ cells }: Column<Item>): boolean {
+  const referenceShare = getShare(cells, isReference);
+  const hasMeasurement = cells.some(
+    (item) => isNumber(item) && !isReference(item) && item.token.unit !== null,
   );
+  if (hasMeasurement) return referenceShare < MAX_REFERENCE_SHARE_WITH_UNITS;
+  return (
+    referenceShare < MAX_REFERENCE_SHARE &&
+    getShare(cells, ({ token }) => token.kind === 'unit') < MAX_UNIT_SHARE
+  );
+}
+
+function selectResultColumns(columns: readonly Column<Item>[], itemsAbove: readonly Item[]): Column<Item>[] {
+  const hasHeading = (column: Column<Item>, kind: Token['kind']) =>
+    itemsAbove.some((item) => item.token.kind === kind && getHorizontalGap(item, column) < 0);
+  const candidates = columns.filter(
+    (column) => holdsResults(column) && !hasHeading(column, 'referenceHeading'),
+  );
+  const titledColumns = candidates.filter((column) => hasHeading(column, 'resultHeading'));
+  // A heading over the limits shows that `Result` does not span several runs.
+  const isFullyTitled =
+    titledColumns.length > 0 && columns.some((column) => hasHeading(column, 'referenceHeading'));
+  return isFullyTitled ? titledColumns : candidates;
 }
 
 /** The rows of `block`, without the numbers in its columns of units and reference ranges. */
 export function collectLabelRows(page: Page, block: LabelGroup, layout: LabelLayout): LabelRow[] {
   const rows = block.labels.map((label) => createLabelRow(page, label, layout));
-  const headings = page.items.filter(
-    ({ token, y }) =>
-      token.kind === 'referenceHeading' &&
-      y < block.top &&
-      y > block.top - MAX_HEADING_DISTANCE * layout.rowPitch,
-  );
   const cells = rows.flatMap(({ items }) =>
     items.filter((item) => isNumber(item) || isReference(item) || item.token.kind === 'unit'),
   );
-  const excludedCells = new Set(
-    groupColumns(cells).flatMap((column) => (holdsNoResults(column, headings) ? column.cells : [])),
+  const itemsAbove = sliceBand(
+    page.items,
+    block.top - MAX_HEADING_DISTANCE * layout.rowPitch,
+    block.top - ROW_TOLERANCE,
   );
-  return rows.map((row) => {
-    const isFirstAndAdjacent = (number: NumberItem) =>
-      number === row.items[0] && number.left - row.label.right < 1.5;
-    return {
-      ...row,
-      numbers: row.numbers.filter((number) => !excludedCells.has(number) || isFirstAndAdjacent(number)),
-    };
-  });
+  const resultCells = new Set(
+    selectResultColumns(groupColumns(cells), itemsAbove).flatMap((column) => column.cells),
+  );
+  return rows.map((row) => ({
+    ...row,
+    numbers: row.numbers.filter((number) => resultCells.has(number) || followsLabel(row, number)),
+  }));
 }

@@ -4,7 +4,7 @@ import type { Panel } from './findPanels';
 import { sliceBand, type ChannelItem, type Page } from './page';
 
 // A heading may start to the left of indented labels.
-const MAX_INDENT = 1;
+const MAX_INDENT = 4;
 // In row pitches: how far above its first label a panel can have values whose labels were not read.
 const MAX_UNLABELED_ROWS = 3.5;
 // In row pitches: how much the distance from header to panel may vary on one page.
@@ -12,12 +12,27 @@ const MAX_DISTANCE_VARIATION = 4.5;
 const MAX_OFFSET_VARIATION = 3;
 
 export function spansHeader(extent: Extent, header: ChannelItem): boolean {
-  return header.right > extent.left - MAX_INDENT && getCenterX(header) < extent.right;
+  return header.right > extent.left && getCenterX(header) < extent.right;
+}
+
+function findPanelsToTheLeft(panel: Panel, panels: readonly Panel[]): Panel[] {
+  return panels.filter(
+    ({ left, top, bottom }) => left < panel.left && top <= panel.bottom + 1 && bottom >= panel.top - 1,
+  );
+}
+
+/** Where the header of `panel` can be: over it, or outdented into the space on its left. */
+export function getHeaderExtent(panel: Panel, panels: readonly Panel[]): Extent {
+  const neighborEdges = findPanelsToTheLeft(panel, panels).map(({ right }) => right + 1);
+  return {
+    left: Math.min(panel.left, Math.max(panel.left - MAX_INDENT, ...neighborEdges)),
+    right: panel.right,
+  };
 }
 
 /** Whether another panel's labels or values lie between `header` and `panel`. */
 function isObstructed(page: Page, header: ChannelItem, panel: Panel, rowPitch: number): boolean {
-  const top = header.y + ROW_TOLERANCE;
+  const top = header.y - ROW_TOLERANCE;
   const labels = sliceBand(page.labels, top, panel.top - ROW_TOLERANCE).filter(({ token }) => token.param);
   const values = sliceBand(page.numbers, top, panel.top - MAX_UNLABELED_ROWS * rowPitch).filter(
     ({ token }) => token.unit !== null && token.unit !== 'other',
@@ -60,10 +75,12 @@ export function matchOffsetHeaders(
   const matches = panels.flatMap((panel) => {
     const headers = sliceBand(page.channels, -Infinity, panel.top + ROW_TOLERANCE);
     const leftHeaders = headers.filter(({ left }) => left < panel.left);
-    const header = findMinimum(leftHeaders.length > 0 ? leftHeaders : headers, (item) =>
+    const isRightmost = panels.every(({ left }) => left < panel.right);
+    const header = findMinimum(leftHeaders.length === 0 && isRightmost ? headers : leftHeaders, (item) =>
       Math.hypot(panel.left - item.left, panel.top - item.y),
     );
     if (!header || isObstructed(page, header, panel, rowPitch)) return [];
+    if (findPanelsToTheLeft(panel, panels).some(({ left }) => left > header.left)) return [];
     return [{ panel, header, offsetX: panel.left - header.left, offsetY: panel.top - header.y }];
   });
   const isOnlyPair = panels.length === 1 && page.channels.length === 1;
@@ -105,8 +122,9 @@ export function findDoubtfulPanels(
   const unusedHeaders = page.channels.filter((header) => !usedHeaders.has(header));
   const unnamedPanels = panels.filter((panel) => !headersByPanel.has(panel));
   const mayHaveCaption = (panel: Panel) =>
-    unusedHeaders.some((header) => header.y > panel.bottom && spansHeader(panel, header)) &&
-    unnamedPanels.some((other) => other.bottom < panel.top && getHorizontalGap(other, panel) < 0);
+    unusedHeaders.some(
+      (header) => header.y > panel.bottom && spansHeader(getHeaderExtent(panel, panels), header),
+    ) && unnamedPanels.some((other) => other.bottom < panel.top && getHorizontalGap(other, panel) < 0);
   return matches
     .filter(({ panel, distance }) => distance > maxDistance || mayHaveCaption(panel))
     .map(({ panel }) => panel);

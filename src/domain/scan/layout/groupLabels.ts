@@ -22,7 +22,7 @@ const MIN_ROW_PITCH = 1;
 const MAX_ROW_PITCH = 8;
 // In row pitches: three unread labels in sequence do not end a block.
 const MAX_BLOCK_GAP = 4.5;
-const MAX_ADJACENT_GAP = 1.5;
+const MAX_EVEN_GAP = 1.25;
 
 export function createLabelGroup(labels: LabelItem[]): LabelGroup {
   const yValues = labels.map(({ y }) => y);
@@ -71,6 +71,15 @@ function restartsSequence(label: LabelItem, stack: readonly LabelItem[], hasGap:
   return hasGap && PARAMS.indexOf(param) < PARAMS.indexOf(lastParam);
 }
 
+/** CT is on a panel's first row, so the labels to its right are too. */
+function followsCtOnRow(page: Page, label: LabelItem): boolean {
+  const rowLabels = sliceBand(page.labels, label.y - ROW_TOLERANCE, label.y + ROW_TOLERANCE);
+  return (
+    label.token.param !== 'ct' &&
+    rowLabels.some(({ token, left }) => token.param === 'ct' && left < label.left)
+  );
+}
+
 /** Splits `block`, whose labels and values span `extent`, into stacks of labels that share a channel. */
 export function splitIntoStacks(
   page: Page,
@@ -79,13 +88,16 @@ export function splitIntoStacks(
   rowPitch: number,
 ): LabelGroup[] {
   const stacks = splitWhere(block.labels, (label, previous, stack) => {
+    const gap = (label.y - previous.y) / rowPitch;
+    // A name to the left of the labels may instead be a table cell that spans their rows.
     const hasHeaderBetween = sliceBand(
       page.channels,
       previous.y + ROW_TOLERANCE,
       label.y - ROW_TOLERANCE,
-    ).some((header) => getHorizontalGap(header, extent) < 0);
-    const hasGap = label.y - previous.y > MAX_ADJACENT_GAP * rowPitch;
-    return hasHeaderBetween || restartsSequence(label, stack, hasGap);
+    ).some((header) => header.left < extent.right && (header.right > extent.left || gap > MAX_EVEN_GAP));
+    return (
+      hasHeaderBetween || followsCtOnRow(page, label) || restartsSequence(label, stack, gap > MAX_EVEN_GAP)
+    );
   });
   return stacks.map(createLabelGroup);
 }

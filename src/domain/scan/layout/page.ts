@@ -1,5 +1,5 @@
-import { sortBy } from '../collections';
-import { ROW_TOLERANCE, type Position } from '../geometry/extent';
+import { sortBy, splitWhere } from '../collections';
+import { isSameRow, ROW_TOLERANCE, type Position } from '../geometry/extent';
 import { groupPhrases } from '../geometry/groupPhrases';
 import type { Word } from '../geometry/rectifyWords';
 import type { BoundingBox } from '../scanTypes';
@@ -100,6 +100,11 @@ function findFirstIndexBelow(items: readonly Position[], y: number): number {
 /** `items` must be ordered from top to bottom. */
 export function sliceBand<T extends Position>(items: readonly T[], top: number, bottom: number): T[] {
   return items.slice(findFirstIndexBelow(items, top), findFirstIndexBelow(items, bottom));
+}
+
+/** `items` must be ordered from top to bottom. */
+export function groupRows<T extends Position>(items: readonly T[]): T[][] {
+  return splitWhere(items, (item, previous) => !isSameRow(item, previous));
 }
 
 /** The other items on the row of `item`, each side ordered from the nearest to the farthest. */

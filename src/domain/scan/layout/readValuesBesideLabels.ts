@@ -7,7 +7,8 @@ import type { LabelLayout } from './groupLabels';
 import { matchColumns } from './matchColumns';
 import type { ChannelItem, LabelItem, Page } from './page';
 import { createReadings, isReference, type Cell, type Reading } from './reading';
-import { createRowCell, selectRowValues } from './selectRowValues';
+import { doubtDistantValues, listsThresholds } from './reviewRowValues';
+import { createRowCell, selectRowValues, type RowValues } from './selectRowValues';
 
 // The assumed width of a panel whose values are all blank.
 const BLANK_ROW_WIDTH = 12;
@@ -60,17 +61,17 @@ export function readValuesBesideLabels(
   layout: LabelLayout,
   rowChannels: ReadonlyMap<LabelItem, ChannelItem>,
 ): Reading[] {
-  const entries = new Map<LabelItem, { row: LabelRow; cells: Cell[]; extent: Extent }>();
-  for (const block of layout.blocks) {
-    const rows = collectLabelRows(page, block, layout);
-    const cellsByLabel = selectRowValues(rows);
-    const hasBlockValues = rows.some(({ numbers }) => numbers.length > 0);
-    for (const row of rows) {
-      const cells = cellsByLabel.get(row.label) ?? [];
-      entries.set(row.label, { row, cells, extent: getRowExtent(row, cells, hasBlockValues) });
-    }
-  }
+  const rowsByBlock = layout.blocks.map((block) => collectLabelRows(page, block, layout));
+  if (listsThresholds(rowsByBlock.flat())) return [];
+  const valuesByBlock = rowsByBlock.map(selectRowValues);
+  doubtDistantValues(valuesByBlock);
 
+  const entries = new Map<LabelItem, RowValues & { extent: Extent }>();
+  for (const block of valuesByBlock) {
+    const hasBlockValues = block.some(({ cells }) => cells.length > 0);
+    for (const { row, cells } of block)
+      entries.set(row.label, { row, cells, extent: getRowExtent(row, cells, hasBlockValues) });
+  }
   const panels = findPanels(page, layout, (label) => entries.get(label)?.extent ?? label);
   const matches = assignChannels(page, panels, rowChannels, layout.rowPitch);
   return panels.flatMap((panel) => {

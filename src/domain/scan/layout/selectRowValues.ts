@@ -1,14 +1,19 @@
 import { getShare } from '../collections';
 import { getHorizontalGap, groupColumns, type Column } from '../geometry/extent';
-import type { LabelRow } from './collectLabelRows';
-import type { LabelItem, NumberItem } from './page';
+import { followsLabel, type LabelRow } from './collectLabelRows';
+import type { NumberItem } from './page';
 import { createBlockingDoubt, createDoubt, type Cell } from './reading';
 
-const MAX_ADJACENT_GAP = 2;
+export interface RowValues {
+  row: LabelRow;
+  cells: Cell[];
+}
+
 const MAX_COLUMN_GAP = 1;
 const MAX_ALIGNED_OFFSET = 0.35;
 // Relative to the fullest column.
 const MIN_RESULT_COLUMN_FILL = 0.4;
+const MIN_MULTI_RUN_ROW_SHARE = 0.2;
 
 export function createRowCell(row: LabelRow, number: NumberItem): Cell {
   const isAligned = Math.abs(number.y - row.label.y) <= MAX_ALIGNED_OFFSET;
@@ -33,11 +38,11 @@ function isBlank({ items, numbers }: LabelRow): boolean {
 
 function selectNumbers(row: LabelRow, columns: readonly Column<NumberItem>[]): NumberItem[] {
   if (isBlank(row)) return [];
-  const followsLabel = (number: NumberItem) =>
-    number === row.numbers[0] && getHorizontalGap(number, row.label) < MAX_ADJACENT_GAP;
+
   return row.numbers.filter(
     (number) =>
-      followsLabel(number) || columns.some((column) => getHorizontalGap(number, column) < MAX_COLUMN_GAP),
+      followsLabel(row, number) ||
+      columns.some((column) => getHorizontalGap(number, column) < MAX_COLUMN_GAP),
   );
 }
 
@@ -45,19 +50,17 @@ function selectNumbers(row: LabelRow, columns: readonly Column<NumberItem>[]): N
  * The values of each label of one block. A value follows its label directly or is in line with the block's
  * other values, so a label whose value was not read does not take a number from farther along the row.
  */
-export function selectRowValues(rows: readonly LabelRow[]): Map<LabelItem, Cell[]> {
+export function selectRowValues(rows: readonly LabelRow[]): RowValues[] {
   const columns = findResultColumns(rows);
   const selections = rows.map((row) => ({ row, numbers: selectNumbers(row, columns) }));
   const filledSelections = selections.filter(({ numbers }) => numbers.length > 0);
-  const showsSeveralRuns =
-    getShare(filledSelections, ({ numbers }) => numbers.length > 1) >= MIN_RESULT_COLUMN_FILL;
-  return new Map(
-    selections.map(({ row, numbers }) => {
-      const cells = numbers.map((number) => createRowCell(row, number));
-      // The other run's value for this label is missing, and may differ.
-      if (showsSeveralRuns && cells.length === 1)
-        cells[0]?.doubts.push(createBlockingDoubt('conflictingValues'));
-      return [row.label, cells];
-    }),
-  );
+  const multiValueRowCount = filledSelections.filter(({ numbers }) => numbers.length > 1).length;
+  const showsSeveralRuns = multiValueRowCount >= MIN_MULTI_RUN_ROW_SHARE * filledSelections.length;
+  return selections.map(({ row, numbers }) => {
+    const cells = numbers.map((number) => createRowCell(row, number));
+    // The other run's value for this label is missing, and may differ.
+    if (showsSeveralRuns && cells.length === 1)
+      cells[0]?.doubts.push(createBlockingDoubt('conflictingValues'));
+    return { row, cells };
+  });
 }

@@ -40,6 +40,8 @@ export interface PlainToken {
     | 'asterisk'
     // The heading of a column of reference limits.
     | 'referenceHeading'
+    // The heading of a column of results.
+    | 'resultHeading'
     // The name of something other than a parameter (`ST:`, `Patient:`); what follows is not a result.
     | 'caption'
     // Dates, flags and punctuation.

@@ -1,0 +1,41 @@
+import { getMedian } from '../collections';
+import { getHorizontalGap } from '../geometry/extent';
+import { followsLabel, type LabelRow } from './collectLabelRows';
+import { createBlockingDoubt, isReference, type Cell } from './reading';
+import type { RowValues } from './selectRowValues';
+
+const MIN_THRESHOLD_COUNT = 2;
+const MIN_THRESHOLDS_PER_VALUE = 1.5;
+const MIN_COLUMN_CELL_COUNT = 3;
+// Relative to the page's median distance from a label to its value.
+const MAX_VALUE_DISTANCE = 1.4;
+
+/** On a page of thresholds, such as a protocol, a plain number is a threshold whose sign was not read. */
+export function listsThresholds(rows: readonly LabelRow[]): boolean {
+  const thresholdCount = rows.filter(
+    ({ items, numbers }) => numbers.length === 0 && items.some(isReference),
+  ).length;
+  const valueCount = rows.filter(({ numbers }) => numbers.length > 0).length;
+  return thresholdCount >= MIN_THRESHOLD_COUNT && thresholdCount >= MIN_THRESHOLDS_PER_VALUE * valueCount;
+}
+
+/**
+ * Unticks each value that is unusually far from its label and in no full column of its block: the label's
+ * own value and the next label were then probably both unread.
+ */
+export function doubtDistantValues(blocks: readonly RowValues[][]): void {
+  const getDistance = (row: LabelRow, { number }: Cell) => number.right - row.label.left;
+  const distances = blocks
+    .flat()
+    .flatMap(({ row, cells }) => cells.slice(0, 1).map((cell) => getDistance(row, cell)));
+  const maxDistance = MAX_VALUE_DISTANCE * getMedian(distances);
+  for (const block of blocks) {
+    const numbers = block.flatMap(({ cells }) => cells.map(({ number }) => number));
+    for (const { row, cells } of block) {
+      const [cell] = cells;
+      if (!cell || getDistance(row, cell) <= maxDistance || followsLabel(row, cell.number)) continue;
+      const columnCellCount = numbers.filter((number) => getHorizontalGap(number, cell.number) < 0).length;
+      if (columnCellCount < MIN_COLUMN_CELL_COUNT) cell.doubts.push(createBlockingDoubt('weakAlignment'));
+    }
+  }
+}
