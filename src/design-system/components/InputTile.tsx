@@ -1,0 +1,108 @@
+import { useImperativeHandle, useRef, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { Pressable, TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, useColors } from '../theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE, TONES } from '../tokens';
+import { FONT_FAMILY, TEXT_STYLES } from '../typography';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+
+export interface InputHandle {
+  focus(): void;
+}
+
+export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children'> {
+  /** The whole name that a screen reader speaks; the visible texts are hidden from it. */
+  'aria-label': string;
+  label?: string;
+  /** Beside the label, such as the unit. */
+  hint?: string;
+  /** Under the value, such as its range. */
+  caption?: string;
+  tone?: 'neutral' | 'warning' | 'critical';
+  /** After the value. Gives `tone` a sign other than color. */
+  icon?: IconName;
+  isNumeric?: boolean;
+  /** Under the caption. */
+  children?: ReactNode;
+  ref?: Ref<InputHandle>;
+}
+
+/** A labeled text input whose whole surface takes the focus. */
+export function InputTile(props: InputTileProps) {
+  const { label, hint, caption, tone = 'neutral', icon, isNumeric, children, ref, ...inputProps } = props;
+  const colors = useColors();
+  const styles = useStyles();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const focusInput = () => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+
+  const { foreground, surface } = TONES[tone];
+  const valueColor = tone === 'neutral' ? 'text' : foreground;
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={[styles.tile, { backgroundColor: colors[surface] }, isFocused && styles.focused]}
+    >
+      {label !== undefined && (
+        <AppText aria-hidden variant="label" color={valueColor}>
+          {label}{' '}
+          <AppText variant="caption" color={foreground}>
+            {hint}
+          </AppText>
+        </AppText>
+      )}
+      <Row gap="xxs">
+        <TextInput
+          autoComplete="off"
+          autoCorrect={false}
+          importantForAutofill="no"
+          keyboardType={isNumeric ? 'decimal-pad' : 'default'}
+          placeholderTextColor={colors.secondary}
+          cursorColor={colors.accent}
+          {...inputProps}
+          ref={inputRef}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            isNumeric ? TEXT_STYLES.fieldValue : styles.text,
+            { color: colors[valueColor] },
+          ]}
+        />
+        {icon && <Icon name={icon} size={16} color={foreground} />}
+      </Row>
+      {caption !== undefined && (
+        <AppText aria-hidden variant="caption" color={foreground}>
+          {caption}
+        </AppText>
+      )}
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.field,
+  },
+  focused: { borderColor: colors.accent },
+  // The tile's border shows the focus, so the input draws no outline of its own.
+  input: { flex: 1, minWidth: 0, minHeight: 28, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  text: { fontFamily: FONT_FAMILY.semibold, fontSize: 17 },
+}));

@@ -1,0 +1,16 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+
+/** Returns true once loading has ended. After a load error, text renders in the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, loadError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    ...Ionicons.font,
+  });
+  return isLoaded || loadError !== null;
+}
