@@ -1,0 +1,33 @@
+export const dose = {
+  indicative: 'Indicative dose',
+  estimatedTotal: 'Estimated total',
+  fibrinogen: 'Fibrinogen',
+  platelets: 'Platelets',
+  enterWeight: 'Enter weight',
+  weightMissing: 'No weight entered',
+  calculate: 'Calculate',
+  target: 'Target A5 rise',
+  decreaseTarget: 'Decrease the target A5 rise',
+  increaseTarget: 'Increase the target A5 rise',
+  reachGoal: 'Aim for A5 %{goal} (+%{increase})',
+  expectedA5: 'Expected FIBTEM A5 afterwards: %{value}.',
+  cryoprecipitate: {
+    one: 'Or about 1 unit of cryoprecipitate; content varies by country.',
+    other: 'Or about %{count} units of cryoprecipitate; content varies by country.',
+  },
+  aboveUsualFirstDose: 'A usual first dose is %{min}–%{max} g, followed by a repeat test.',
+  roundedTo: 'rounded to %{step}',
+  roundedUp: 'rounded up',
+  unit: {
+    one: 'unit',
+    other: 'units',
+  },
+  unitDefinition: 'A unit is one adult pooled or apheresis dose.',
+  giveFirstDose: 'Give up to %{count}, then repeat the test',
+  volumeCapped: 'Limited to %{value}, about one adult dose.',
+  adultAssumed: 'No weight entered: this is an adult dose.',
+  afterLysis: 'Only if still needed after the lysis is treated.',
+  calculator: 'Fibrinogen calculator',
+  calculatorCaveat:
+    'No fibrinogen deficiency was found in these values. This figure is not saved or reported.',
+};

@@ -1,0 +1,16 @@
+export const report = {
+  title: 'Report',
+  subtitle: 'As it will be shared',
+  documentTitle: 'Thromboelastometry report',
+  sharedScale: 'Same scale on every curve.',
+  noFibtem: 'No FIBTEM amplitude entered',
+  noFibrinogenDose: 'No dose: no fibrinogen deficiency found.',
+  fibrinogenNotAssessable: 'No dose: fibrinogen is not assessable.',
+  saveImage: 'Save image',
+  share: 'Share',
+  shareText: 'Share as text',
+  shareTextShort: 'As text',
+  preparing: 'Preparing the image…',
+  shareFailed: 'Could not share the report. Try again, or share it as text.',
+  shareTextFailed: 'Could not share the text. Try again.',
+};

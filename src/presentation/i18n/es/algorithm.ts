@@ -1,0 +1,5 @@
+import type { algorithm as english } from '../en/algorithm';
+
+export const algorithm: typeof english = {
+  title: 'Algoritmo',
+};

@@ -1,0 +1,5 @@
+import type { guide as english } from '../en/guide';
+
+export const guide: typeof english = {
+  title: 'Guía',
+};

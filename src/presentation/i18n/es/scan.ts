@@ -1,0 +1,5 @@
+import type { scan as english } from '../en/scan';
+
+export const scan: typeof english = {
+  title: 'Escanear',
+};
