@@ -14,7 +14,7 @@ export interface EntryForm {
   fieldTexts: Partial<Record<FieldKey, string>>;
   fibrinogenTargetIncreaseMm: number;
   source: EntrySource;
-  /** The record that Save writes; `null` until the test is first interpreted. */
+  /** The record that Save updates; `null` until the test is saved. */
   recordIdentity: { id: string; createdAt: string } | null;
   earlierTestIds: string[];
   /** Epoch milliseconds of the last edit; `null` for an untouched form. */

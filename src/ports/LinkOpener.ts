@@ -1,0 +1,4 @@
+export interface LinkOpener {
+  /** Opens `url` in the system browser. */
+  open(url: string): Promise<void>;
+}
