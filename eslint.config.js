@@ -70,6 +70,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // React Navigation's getComponent loads a screen lazily through require().
+    files: ['src/presentation/navigation/*Navigator.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
 ]);

@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+import { Badge, Icon, Row, SPACE, Touchable } from '../../../design-system';
+import type { CurveExtent } from '../../../domain/curve/curvePath';
+import { hasAnyValue, PARAMS, type ChannelResult } from '../../../domain/entities/channel';
+import { isOutsideLimits, type ChannelLimits } from '../../../domain/entities/rangeSet';
+import { ChannelTitle } from '../../components/ChannelTitle';
+import { CurveThumbnail } from '../../components/curve/CurveThumbnail';
+import { useLocalizer } from '../../i18n/useLocalizer';
+import { channelExpansionChanged } from '../../store/entrySlice';
+import { useAppDispatch } from '../../store/hooks';
+
+interface Props {
+  result: ChannelResult;
+  limits: ChannelLimits;
+  extent: CurveExtent;
+  errorCount: number;
+  isExpanded: boolean;
+}
+
+export function ChannelCardHeader({ result, limits, extent, errorCount, isExpanded }: Props) {
+  const { t } = useLocalizer();
+  const dispatch = useAppDispatch();
+  const { channel } = result;
+  const outOfRangeCount = PARAMS.filter((param) => isOutsideLimits(result[param], limits[param])).length;
+  const hasThumbnail = !isExpanded && hasAnyValue(result);
+
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      testID={`channel-header-${channel}`}
+      onPress={() => dispatch(channelExpansionChanged({ channel, isExpanded: !isExpanded }))}
+      style={styles.header}
+    >
+      <Row fill wrap justify="space-between" gap="xs">
+        <ChannelTitle
+          channel={channel}
+          detail={hasThumbnail ? undefined : t(`clinical.channel.${channel}`)}
+        />
+        <Row wrap style={styles.summary}>
+          {hasThumbnail && (
+            <CurveThumbnail result={result} limits={limits} extent={extent} width={56} height={34} />
+          )}
+          {errorCount > 0 && <Badge tone="critical" label={t('entry.errorCount', { count: errorCount })} />}
+          {errorCount === 0 && outOfRangeCount > 0 && (
+            <Badge tone="warning" label={t('clinical.outOfRangeCount', { count: outOfRangeCount })} />
+          )}
+        </Row>
+      </Row>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  summary: { flexShrink: 1 },
+});

@@ -1,0 +1,7 @@
+import { useLocalizer } from '../../i18n/useLocalizer';
+import { StackPage } from '../../layout/StackPage';
+
+export function EvidenceScreen() {
+  const { t } = useLocalizer();
+  return <StackPage title={t('guide.title')}>{null}</StackPage>;
+}

@@ -1,0 +1,7 @@
+import { useLocalizer } from '../../i18n/useLocalizer';
+import { StackPage } from '../../layout/StackPage';
+
+export function RangeSetEditorScreen() {
+  const { t } = useLocalizer();
+  return <StackPage title={t('settings.title')}>{null}</StackPage>;
+}

@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const historySlice = createSlice({ name: 'history', initialState: {}, reducers: {} });
+
+export const historyReducer = historySlice.reducer;
