@@ -1,0 +1,3 @@
+import type { Repositories } from '../../src/ports/Repositories';
+
+export type Seed = (repositories: Repositories) => Promise<void>;

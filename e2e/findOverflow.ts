@@ -1,0 +1,23 @@
+import type { Page } from 'playwright-core';
+
+/** Lists the visible texts and inputs that cross the window's sides, or that are wider than their own box. */
+export function findOverflow(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const problems: string[] = [];
+    if (document.documentElement.scrollWidth > window.innerWidth)
+      problems.push('the page scrolls horizontally');
+
+    for (const element of document.querySelectorAll<HTMLElement>('div[dir], h1, input')) {
+      // data-testid="overflow-allowed" marks content that leaves the window by design, such as a swiped row.
+      if (!element.checkVisibility() || element.closest('[data-testid="overflow-allowed"]')) continue;
+      const { left, right, width } = element.getBoundingClientRect();
+      if (width === 0) continue;
+      const text = element.textContent || element.getAttribute('aria-label');
+      if (left < -1 || right > window.innerWidth + 1) problems.push(`outside the window: ${text}`);
+      else if (element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1) {
+        problems.push(`clipped: ${text}`);
+      }
+    }
+    return problems;
+  });
+}

@@ -1,0 +1,3 @@
+import type { ScreenState } from '../PreviewApp';
+
+export const GUIDE_STATES: ScreenState[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenState } from '../PreviewApp';
+
+export const REPORT_STATES: ScreenState[] = [];
