@@ -23,6 +23,8 @@ export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children
   /** After the value. Gives `tone` a sign other than color. */
   icon?: IconName;
   isNumeric?: boolean;
+  /** Uses the card color, where the field color would not stand out. */
+  isOnTint?: boolean;
   /** Under the caption. */
   children?: ReactNode;
   ref?: Ref<InputHandle>;
@@ -30,7 +32,18 @@ export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children
 
 /** A labeled text input whose whole surface takes the focus. */
 export function InputTile(props: InputTileProps) {
-  const { label, hint, caption, tone = 'neutral', icon, isNumeric, children, ref, ...inputProps } = props;
+  const {
+    label,
+    hint,
+    caption,
+    tone = 'neutral',
+    icon,
+    isNumeric,
+    isOnTint,
+    children,
+    ref,
+    ...inputProps
+  } = props;
   const colors = useColors();
   const styles = useStyles();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -45,7 +58,11 @@ export function InputTile(props: InputTileProps) {
       accessible={false}
       tabIndex={-1}
       onPress={focusInput}
-      style={[styles.tile, { backgroundColor: colors[surface] }, isFocused && styles.focused]}
+      style={[
+        styles.tile,
+        { backgroundColor: colors[isOnTint && tone === 'neutral' ? 'card' : surface] },
+        isFocused && styles.focused,
+      ]}
     >
       {label !== undefined && (
         <AppText aria-hidden variant="label" color={valueColor}>

@@ -6,7 +6,7 @@ import { selectForm, selectHasUnsavedEntry } from './entrySelectors';
 import { draftRestored, draftSaveSettled } from './entrySlice';
 import { checkEntryAge } from './entryThunks';
 
-export const DRAFT_SAVE_DELAY_MS = 400;
+const DRAFT_SAVE_DELAY_MS = 400;
 
 function selectDraft(state: RootState): EntryForm | null {
   return selectHasUnsavedEntry(state) ? selectForm(state) : null;

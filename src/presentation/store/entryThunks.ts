@@ -7,7 +7,7 @@ import { draftExpired, entryInterpreted, formReplaced, patientCheckRequired } fr
 import { recordSaved } from './recordActions';
 import { selectPreferences } from './settingsSlice';
 
-export const PATIENT_CHECK_AGE_MS = 15 * 60_000;
+const PATIENT_CHECK_AGE_MS = 15 * 60_000;
 const DRAFT_MAX_AGE_MS = 12 * 60 * 60_000;
 
 /** Requires the patient question for a form untouched for 15 minutes, and discards it after 12 hours. */
@@ -44,10 +44,12 @@ export function saveEntry(): AppThunk<Promise<Interpretation | null>> {
   };
 }
 
+export type RecordEntryMode = 'edit' | 'repeat';
+
 /** Replaces the form with the values of `record`, or with the empty test that follows it. */
 export function openRecordInEntry(
   record: Interpretation,
-  mode: 'edit' | 'repeat',
+  mode: RecordEntryMode,
   localizer: Localizer,
 ): AppThunk {
   return (dispatch, getState) => {

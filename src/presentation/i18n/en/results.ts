@@ -7,7 +7,6 @@ export const results = {
   report: 'Report',
   recordDate: 'Saved test of %{date}',
   recordCaveat: 'Shown with the ranges and dose constants of that time.',
-  nextSteps: 'Next',
   repeatTest: 'Repeat test',
   showOnAlgorithm: 'Show on algorithm',
   aboutPattern: 'About this pattern',

@@ -9,7 +9,6 @@ export const results: typeof english = {
   report: 'Informe',
   recordDate: 'Prueba guardada del %{date}',
   recordCaveat: 'Se muestra con los rangos y las constantes de dosis de entonces.',
-  nextSteps: 'A continuación',
   repeatTest: 'Repetir la prueba',
   showOnAlgorithm: 'Ver en el algoritmo',
   aboutPattern: 'Sobre este patrón',

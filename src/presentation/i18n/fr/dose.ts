@@ -31,5 +31,5 @@ export const dose: typeof english = {
   afterLysis: 'Seulement si le besoin persiste après le traitement de la lyse.',
   calculator: 'Calculateur de fibrinogène',
   calculatorCaveat:
-    'Aucun déficit en fibrinogène n’a été trouvé dans ces valeurs. Ce chiffre n’est ni enregistré ni repris dans le compte rendu.',
+    'Aucun déficit en fibrinogène n’a été trouvé dans ces valeurs. Ce chiffre n’est ni enregistré ni repris dans le rapport.',
 };

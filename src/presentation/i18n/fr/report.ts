@@ -1,18 +1,16 @@
 import type { report as english } from '../en/report';
 
 export const report: typeof english = {
-  title: 'Compte rendu',
+  title: 'Rapport',
   subtitle: 'Tel qu’il sera partagé',
-  documentTitle: 'Compte rendu de thromboélastométrie',
+  documentTitle: 'Rapport de thromboélastométrie',
   sharedScale: 'Même échelle pour toutes les courbes.',
-  noFibtem: 'Aucune amplitude FIBTEM saisie',
   noFibrinogenDose: 'Pas de dose : aucun déficit en fibrinogène trouvé.',
-  fibrinogenNotAssessable: 'Pas de dose : le fibrinogène n’est pas évaluable.',
+  fibrinogenNotAssessable: 'Pas de dose : aucune amplitude FIBTEM saisie.',
   saveImage: 'Enregistrer l’image',
   share: 'Partager',
   shareText: 'Partager en texte',
-  shareTextShort: 'Texte',
   preparing: 'Préparation de l’image…',
-  shareFailed: 'Le compte rendu n’a pas pu être partagé. Réessayez, ou partagez-le en texte.',
+  shareFailed: 'Le rapport n’a pas pu être partagé. Réessayez, ou partagez-le en texte.',
   shareTextFailed: 'Le texte n’a pas pu être partagé. Réessayez.',
 };

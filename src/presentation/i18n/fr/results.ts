@@ -9,7 +9,6 @@ export const results: typeof english = {
   report: 'Rapport',
   recordDate: 'Test enregistré du %{date}',
   recordCaveat: 'Affiché avec les normes et constantes de dose de ce moment.',
-  nextSteps: 'Ensuite',
   repeatTest: 'Répéter le test',
   showOnAlgorithm: 'Voir sur l’algorithme',
   aboutPattern: 'À propos de ce profil',

@@ -1,7 +1,55 @@
+import { useState } from 'react';
+import { Notice } from '../../../design-system';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { FindingDose } from '../../components/evaluation/FindingDose';
 import { useLocalizer } from '../../i18n/useLocalizer';
-import { StackPage } from '../../layout/StackPage';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectHasUnsavedEntry } from '../../store/entrySelectors';
+import { openRecordInEntry, type RecordEntryMode } from '../../store/entryThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { ResultsPage } from './ResultsPage';
 
-export function SavedResultsScreen() {
-  const { t } = useLocalizer();
-  return <StackPage title={t('results.title')}>{null}</StackPage>;
+/** A record as it was saved. Nothing here evaluates it again. */
+export function SavedResultsScreen({ navigation, route }: ScreenProps<'SavedResults'>) {
+  const { record } = route.params;
+  const localizer = useLocalizer();
+  const { t, formatDateTime } = localizer;
+  const dispatch = useAppDispatch();
+  const hasUnsavedEntry = useAppSelector(selectHasUnsavedEntry);
+  const [modeToConfirm, setModeToConfirm] = useState<RecordEntryMode | null>(null);
+
+  const openInEntry = (mode: RecordEntryMode) => {
+    dispatch(openRecordInEntry(record, mode, localizer));
+    navigation.popTo('Tabs', { screen: 'Entry' });
+  };
+  const requestEntry = hasUnsavedEntry ? setModeToConfirm : openInEntry;
+
+  return (
+    <>
+      <ResultsPage
+        interpretation={record}
+        renderDose={(code) => <FindingDose evaluatedCase={record} code={code} />}
+        notice={
+          <Notice
+            tone="neutral"
+            icon="time-outline"
+            title={t('results.recordDate', { date: formatDateTime(record.createdAt) })}
+            message={t('results.recordCaveat')}
+          />
+        }
+        saveStatus="saved"
+        onEditValues={() => requestEntry('edit')}
+        onRepeatTest={() => requestEntry('repeat')}
+      />
+      {modeToConfirm && (
+        <ConfirmationSheet
+          title={t('results.replaceEntryTitle')}
+          message={t('results.replaceEntryMessage')}
+          confirmLabel={t('results.replaceEntry')}
+          onConfirm={() => openInEntry(modeToConfirm)}
+          onClose={() => setModeToConfirm(null)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Column, Row, SPACE } from '../../../design-system';
+import { getCurveExtent } from '../../../domain/curve/curvePath';
+import type { Interpretation } from '../../../domain/entities/interpretation';
+import { CHANNEL_COLORS } from '../../components/channelColors';
+import { CurveThumbnail } from '../../components/curve/CurveThumbnail';
+import { Headline } from '../../components/evaluation/Headline';
+import { useLocalizer } from '../../i18n/useLocalizer';
+
+export function SummaryCard({ interpretation }: { interpretation: Interpretation }) {
+  const { t } = useLocalizer();
+  const { channels, rangeSet, findings } = interpretation;
+  const extent = getCurveExtent(channels);
+  return (
+    <Card style={styles.card}>
+      <Headline evaluation={interpretation} />
+      <Row aria-hidden gap="xs">
+        {channels.map((result) => (
+          <Column key={result.channel} fill style={styles.curve}>
+            <CurveThumbnail result={result} limits={rangeSet.limits[result.channel]} extent={extent} />
+            <AppText
+              allowFontScaling={false}
+              variant="label"
+              color={CHANNEL_COLORS[result.channel]}
+              style={styles.curveLabel}
+            >
+              {result.channel}
+            </AppText>
+          </Column>
+        ))}
+      </Row>
+      {findings.length > 0 && (
+        <AppText variant="detail" color="secondary">
+          {t('clinical.treatOnlyIfBleeding')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+  curve: { maxWidth: 104 },
+  curveLabel: { fontSize: 10, textAlign: 'center' },
+});
