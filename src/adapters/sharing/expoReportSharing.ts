@@ -16,6 +16,7 @@ export const expoReportSharing: ReportSharing = {
     // On iOS the default strategy can return a blank image for a tall or off-screen view.
     const base64 = await captureRef(viewRef, { format: 'png', result: 'base64', useRenderInContext: true });
 
+    await expoReportSharing.deleteExpiredImages();
     // One directory for each share, so that sharing again never overwrites a file that is being read.
     const shareDirectory = new Directory(getImageDirectory(), String(Date.now()));
     shareDirectory.create({ intermediates: true, idempotent: true });
