@@ -14,7 +14,7 @@ test.each([
   ['a ratio under 1.25', 400, 321, ['heptemHighNotHeparin']],
   ['an INTEM CT in range', 200, 300, ['heptemHighNotHeparin']],
   ['a heparin finding', 400, 300, []],
-  ['a blank INTEM CT', null, 300, []],
+  ['a blank INTEM CT', null, 300, ['heptemHighNotHeparin']],
 ])('a high HEPTEM CT with %s', (_description, intemCt, heptemCt, expectedNotes) => {
   expect(evaluateValues({ INTEM: { ct: intemCt }, HEPTEM: { ct: heptemCt } }).caseNotes).toEqual(
     expectedNotes,
