@@ -1,3 +1,43 @@
 export const history = {
   title: 'History',
+  search: 'Search by label',
+  clearSearch: 'Clear search',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  testPosition: 'Test %{number} of %{total}',
+  firstTestTime: 'first at %{time}',
+  firstTestDate: 'first on %{date}',
+  recordCount: {
+    one: '1 saved test',
+    other: '%{count} saved tests',
+  },
+  matchCount: {
+    one: '1 match',
+    other: '%{count} matches',
+  },
+  swipeHint: 'Swipe a test to the left to delete it.',
+  loading: 'Loading saved tests…',
+  searchingOlder: 'Searching older tests…',
+  emptyTitle: 'No saved interpretations yet',
+  emptyMessage: 'Tap Save on a result to keep it here, on this phone only.',
+  startTest: 'New test',
+  noMatchTitle: 'No label matches',
+  noMatchMessage: 'Check the spelling, or try a shorter part of the label.',
+  loadFailedTitle: 'Could not load History',
+  unreadableTitle: {
+    one: '1 saved test could not be read',
+    other: '%{count} saved tests could not be read',
+  },
+  nothingErased: 'Nothing has been erased. Try again, or update the app.',
+  delete: 'Delete',
+  deleted: 'Test deleted',
+  deleteAll: 'Delete all',
+  deleteAllTitle: 'Delete all saved tests?',
+  deleteAllMessage:
+    'This erases every saved test, including any that could not be read, and the entry in progress in New. It cannot be undone. Your settings are kept.',
+  failure: {
+    deleteOne: 'Could not delete the test; it is still saved.',
+    deleteAll: 'Could not delete everything; the tests listed are still saved.',
+    undo: 'Could not restore the deleted test.',
+  },
 };
