@@ -1,7 +1,35 @@
+import { Button } from '../../../design-system';
+import { formatRangeSetName } from '../../format/caseText';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { TabPage } from '../../layout/TabPage';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectActiveRangeSet } from '../../store/settingsSlice';
+import { AlgorithmView } from './AlgorithmView';
+import { useViewMode } from './useViewMode';
+import { ViewModeButton } from './ViewModeButton';
 
 export function AlgorithmScreen() {
-  const { t } = useLocalizer();
-  return <TabPage title={t('algorithm.title')}>{null}</TabPage>;
+  const localizer = useLocalizer();
+  const navigation = useAppNavigation();
+  const rangeSet = useAppSelector(selectActiveRangeSet);
+  const [mode, setMode] = useViewMode();
+
+  const actions = (
+    <>
+      <Button
+        variant="raised"
+        size="compact"
+        icon="options-outline"
+        label={formatRangeSetName(rangeSet, localizer)}
+        onPress={() => navigation.navigate('RangeSets')}
+      />
+      <ViewModeButton mode={mode} onChange={setMode} />
+    </>
+  );
+  return (
+    <TabPage title={localizer.t('algorithm.title')} actions={actions} width="wide" isScrollable={false}>
+      <AlgorithmView mode={mode} rangeSet={rangeSet} />
+    </TabPage>
+  );
 }
