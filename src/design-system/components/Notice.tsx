@@ -15,6 +15,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
   positive: 'checkmark-circle',
 };
 
+const BORDER_ALPHA = '29';
+
 interface Props {
   tone: Tone;
   message: string;
@@ -29,9 +31,10 @@ interface Props {
 export function Notice({ tone, message, title, icon, isAnnounced, children }: Props) {
   const colors = useColors();
   const { foreground, surface } = TONES[tone];
+  const borderColor = `${colors[foreground]}${BORDER_ALPHA}`;
   useAnnouncement(isAnnounced ? message : null);
   return (
-    <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[surface] }]}>
+    <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[surface], borderColor }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} size={18} color={foreground} />
       <Column fill gap="xxs">
         {title !== undefined && <AppText variant="detailStrong">{title}</AppText>}
@@ -47,6 +50,6 @@ export function Notice({ tone, message, title, icon, isAnnounced, children }: Pr
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACE.md, borderRadius: RADIUS.field },
+  notice: { padding: SPACE.md, borderWidth: 1, borderRadius: RADIUS.field },
   actions: { marginTop: SPACE.xs },
 });

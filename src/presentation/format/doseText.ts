@@ -4,8 +4,6 @@ import {
   type FibrinogenDoseInput,
 } from '../../domain/dosing/calculateFibrinogenDose';
 import {
-  ADULT_FIBRINOGEN_STEP_GRAMS,
-  CHILD_FIBRINOGEN_STEP_GRAMS,
   CHILD_PLATELET_MILLILITERS_PER_KG,
   MAX_CHILD_PLATELET_MILLILITERS,
   MAX_FIRST_PLATELET_UNITS,
@@ -14,6 +12,7 @@ import {
 import type { FindingCode } from '../../domain/entities/finding';
 import type { Interpretation } from '../../domain/entities/interpretation';
 import { readAmplitude } from '../../domain/interpretation/measurement';
+import { removeFloatError } from '../../domain/interpretation/removeFloatError';
 import type { Localizer } from '../i18n/createLocalizer';
 
 /** A dose as Results, the report and the text summary all show it. */
@@ -44,9 +43,9 @@ function formatFibrinogenDose(
   const { t, formatNumber, formatQuantity } = localizer;
   const title = t('dose.indicative');
   const formula = `${formatQuantity(input.targetIncreaseMm, 'mm')} × ${formatQuantity(input.weightKg, 'kg')} ÷ ${formatNumber(input.fibrinogenDivisor)}`;
-  const isRounded = dose.grams * input.fibrinogenDivisor !== input.targetIncreaseMm * input.weightKg;
-  const formatArithmetic = (step: string) =>
-    isRounded ? `${formula}, ${t('dose.roundedTo', { step })}` : formula;
+  const isExact =
+    removeFloatError(dose.grams * input.fibrinogenDivisor - input.targetIncreaseMm * input.weightKg) === 0;
+  const formatArithmetic = (grams: string) => `${formula} ${isExact ? '=' : '≈'} ${grams} g`;
 
   if (dose.milligramsPerKg !== null) {
     return {
@@ -54,7 +53,7 @@ function formatFibrinogenDose(
       amount: formatNumber(dose.grams * MILLIGRAMS_PER_GRAM, 0),
       unit: 'mg',
       perKilogram: formatQuantity(dose.milligramsPerKg, 'mg/kg'),
-      arithmetic: `${formatArithmetic(formatQuantity(CHILD_FIBRINOGEN_STEP_GRAMS, 'g'))} = ${formatQuantity(dose.grams, 'g')}`,
+      arithmetic: formatArithmetic(formatNumber(dose.grams, 2)),
       notes: [],
     };
   }
@@ -62,7 +61,7 @@ function formatFibrinogenDose(
     title,
     amount: formatNumber(dose.grams, 1),
     unit: 'g',
-    arithmetic: formatArithmetic(formatQuantity(ADULT_FIBRINOGEN_STEP_GRAMS, 'g')),
+    arithmetic: formatArithmetic(formatNumber(dose.grams, 1)),
     instruction: dose.isAboveUsualFirstDose
       ? t('dose.aboveUsualFirstDose', USUAL_FIRST_FIBRINOGEN_DOSE_GRAMS)
       : undefined,

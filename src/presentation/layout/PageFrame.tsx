@@ -19,7 +19,7 @@ export interface PageProps {
   isScrollable?: boolean;
   /** Docked under the content, on an opaque bar. */
   footer?: ReactNode;
-  /** Over the end of the content, above the tab bar. */
+  /** Covers the end of the content, above the tab bar. */
   floatingFooter?: ReactNode;
   /** A compact button on the keypad toolbar. */
   keypadAction?: ReactNode;
@@ -71,6 +71,12 @@ export function PageFrame(props: Props) {
           ) : (
             <Column fill>{children}</Column>
           )}
+          {!footer && floatingFooter ? (
+            <View style={styles.footerBackdrop}>
+              <LinearGradient colors={[`${colors.canvas}00`, colors.canvas]} style={styles.fade} />
+              <View style={[styles.opaqueCanvas, { height: coveredHeight }]} />
+            </View>
+          ) : null}
           {floatingFooter ? (
             <View
               onLayout={({ nativeEvent }) => setFloatingFooterHeight(nativeEvent.layout.height)}
@@ -97,12 +103,16 @@ const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.canvas },
   wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 320 },
   header: { paddingTop: SPACE.md, paddingBottom: SPACE.md },
+  footerBackdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  fade: { height: SPACE.lg },
+  opaqueCanvas: { backgroundColor: colors.canvas },
   floatingFooter: {
     position: 'absolute',
     alignSelf: 'center',
     width: '100%',
     maxWidth: 520,
     gap: SPACE.sm,
+    paddingTop: SPACE.xs,
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.sm,
     pointerEvents: 'box-none',

@@ -1,5 +1,5 @@
 import { createContext, useMemo, useRef, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SPACE } from '../../design-system';
 import { KEYPAD_TOOLBAR_HEIGHT } from '../components/keypad/KeypadToolbar';
@@ -14,10 +14,12 @@ interface PageScroller {
 
 export const PageScrollerContext = createContext<PageScroller | null>(null);
 
-/** The room under the caret for the rest of its field and an inline error. */
-const FIELD_CLEARANCE = 72;
+/** The room kept under the caret: for the rest of its field, or also for one more row and an inline error. */
+const CARET_CLEARANCE = { shortWindow: 64, tallWindow: 160 };
+const TALL_WINDOW_MIN_HEIGHT = 780;
 
 export function PageScrollView({ bottomPadding, children }: { bottomPadding: number; children: ReactNode }) {
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_MIN_HEIGHT;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewHandle>(null);
   const scrollOffsetRef = useRef(0);
@@ -39,7 +41,7 @@ export function PageScrollView({ bottomPadding, children }: { bottomPadding: num
     <KeyboardAwareScrollView
       ref={scrollRef}
       testID="page-scroll-view"
-      bottomOffset={KEYPAD_TOOLBAR_HEIGHT + FIELD_CLEARANCE}
+      bottomOffset={KEYPAD_TOOLBAR_HEIGHT + CARET_CLEARANCE[isTallWindow ? 'tallWindow' : 'shortWindow']}
       extraKeyboardSpace={KEYPAD_TOOLBAR_HEIGHT}
       disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"

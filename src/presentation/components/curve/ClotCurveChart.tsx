@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { FONT_FAMILY, useColors, useMeasuredWidth } from '../../../design-system';
 import { buildClotCurve } from '../../../domain/curve/buildClotCurve';
 import { buildCurvePath, getCurveExtent, getCurveX, type CurveExtent } from '../../../domain/curve/curvePath';
@@ -9,12 +9,11 @@ import { formatParamName } from '../../format/fieldText';
 import type { Localizer } from '../../i18n/createLocalizer';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { CHANNEL_COLORS } from '../channelColors';
-import { CurveBackdrop, TIME_AXIS_HEIGHT } from './CurveBackdrop';
+import { CurveBackdrop, NARROW_CHART_WIDTH, TIME_AXIS_HEIGHT } from './CurveBackdrop';
 import { CurveTrace } from './CurveTrace';
 
 const INITIAL_WIDTH = 320;
-/** The width of a CT label such as "1200 s". */
-const CT_LABEL_WIDTH = 40;
+const CT_LABEL = { width: 56, baseline: 11 };
 
 interface Props {
   result: ChannelResult;
@@ -70,16 +69,28 @@ export function ClotCurveChart({ result, limits, extent, previousResult, plotHei
         )}
         {result.ct !== null && (
           <>
-            <Circle cx={ctX} cy={plotHeight / 2} r={3.5} fill={colors.card} stroke={color} strokeWidth={2} />
-            <SvgText
-              x={Math.max(1, ctX - CT_LABEL_WIDTH)}
-              y={plotHeight / 2 - 9}
-              fontFamily={FONT_FAMILY.semibold}
-              fontSize={11}
-              fill={color}
-            >
-              {localizer.formatQuantity(result.ct, PARAM_UNITS.ct)}
-            </SvgText>
+            {width >= NARROW_CHART_WIDTH && (
+              <>
+                <Line
+                  x1={ctX}
+                  x2={ctX}
+                  y1={CT_LABEL.baseline + 4}
+                  y2={plotHeight / 2}
+                  stroke={color}
+                  strokeOpacity={0.5}
+                />
+                <SvgText
+                  x={Math.max(0, ctX - CT_LABEL.width / 2)}
+                  y={CT_LABEL.baseline}
+                  fontFamily={FONT_FAMILY.semibold}
+                  fontSize={11}
+                  fill={color}
+                >
+                  {`${formatParamName('ct')} ${localizer.formatQuantity(result.ct, PARAM_UNITS.ct)}`}
+                </SvgText>
+              </>
+            )}
+            <Circle cx={ctX} cy={plotHeight / 2} r={3} fill={colors.card} stroke={color} strokeWidth={2} />
           </>
         )}
       </Svg>

@@ -6,14 +6,15 @@ import { buildBandPath, getCurveX, type CurveFrame } from '../../../domain/curve
 import type { ChannelLimits } from '../../../domain/entities/rangeSet';
 
 export const TIME_AXIS_HEIGHT = 18;
+/** A chart narrower than this has fewer ticks and no CT label. */
+export const NARROW_CHART_WIDTH = 200;
 
-const TICK_MINUTES = [0, 1, 2, 5, 10, 20, 30, 60, 120];
+const TICK_MINUTES = [0, 1, 2, 5, 10, 20, 30, 60, 120, 240];
 const MIN_TICK_SPACING = 13;
 const MIN_TICK_SPACING_NARROW = 20;
-const NARROW_WIDTH = 200;
 
 function listTicks(frame: CurveFrame): { minutes: number; x: number }[] {
-  const minSpacing = frame.width < NARROW_WIDTH ? MIN_TICK_SPACING_NARROW : MIN_TICK_SPACING;
+  const minSpacing = frame.width < NARROW_CHART_WIDTH ? MIN_TICK_SPACING_NARROW : MIN_TICK_SPACING;
   const ticks: { minutes: number; x: number }[] = [];
   for (const minutes of TICK_MINUTES.filter((candidate) => candidate * 60 < frame.maxTimeSeconds)) {
     const x = getCurveX(frame, minutes * 60);
@@ -43,7 +44,7 @@ export const CurveBackdrop = memo(function CurveBackdrop({
               y={frame.height + TIME_AXIS_HEIGHT - 4}
               textAnchor={index === 0 ? 'start' : 'middle'}
               fontFamily={FONT_FAMILY.regular}
-              fontSize={frame.width < NARROW_WIDTH ? 10 : 11}
+              fontSize={frame.width < NARROW_CHART_WIDTH ? 10 : 11}
               fill={colors.secondary}
             >
               {label}

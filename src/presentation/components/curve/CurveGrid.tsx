@@ -2,17 +2,19 @@ import { StyleSheet } from 'react-native';
 import { AppText, Column, Row, useMeasuredWidth, SPACE } from '../../../design-system';
 import { buildClotCurve } from '../../../domain/curve/buildClotCurve';
 import { getCurveExtent } from '../../../domain/curve/curvePath';
+import { PARAM_UNITS } from '../../../domain/entities/channel';
 import type { MeasurementSource } from '../../../domain/interpretation/measurement';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { CHANNEL_COLORS } from '../channelColors';
 import { ClotCurveChart } from './ClotCurveChart';
+import { NARROW_CHART_WIDTH } from './CurveBackdrop';
 import { CurveLegend, formatMissingParams } from './CurveLegend';
 
 const MIN_CHART_WIDTH = 100;
 
 /** Every entered channel side by side, on shared axes. */
 export function CurveGrid({ source: { channels, rangeSet } }: { source: MeasurementSource }) {
-  const { t } = useLocalizer();
+  const { t, formatQuantity } = useLocalizer();
   const [width, handleLayout] = useMeasuredWidth(320);
   const extent = getCurveExtent(channels);
   const preferredColumnCount = channels.length === 4 ? 2 : Math.min(channels.length, 3);
@@ -30,6 +32,11 @@ export function CurveGrid({ source: { channels, rangeSet } }: { source: Measurem
             <Column key={result.channel} gap="xxs" style={[styles.cell, { width: chartWidth }]}>
               <AppText variant="label" color={CHANNEL_COLORS[result.channel]}>
                 {result.channel}
+                {result.ct !== null && chartWidth < NARROW_CHART_WIDTH && (
+                  <AppText variant="caption" color="secondary">
+                    {`  ${formatQuantity(result.ct, PARAM_UNITS.ct)}`}
+                  </AppText>
+                )}
               </AppText>
               <ClotCurveChart
                 result={result}

@@ -22,7 +22,7 @@ export const common = {
     changedTitle: 'This notice has changed',
     tagline: 'Read a thromboelastometry result at the bedside.',
     accept: 'I understand',
-    footer: 'Educational aid, not a medical device. Verify against your local protocol.',
+    footer: 'Educational aid, not a medical device. Verify with local protocol.',
     purpose: {
       title: 'Education and decision support',
       body: 'For healthcare professionals. It is not a medical device, does not diagnose and does not replace clinical judgment.',

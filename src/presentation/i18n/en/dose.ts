@@ -16,7 +16,6 @@ export const dose = {
     other: 'Or about %{count} units of cryoprecipitate; content varies by country.',
   },
   aboveUsualFirstDose: 'A usual first dose is %{min}–%{max} g, followed by a repeat test.',
-  roundedTo: 'rounded to %{step}',
   roundedUp: 'rounded up',
   unit: {
     one: 'unit',

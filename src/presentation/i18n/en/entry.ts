@@ -1,6 +1,6 @@
 export const entry = {
   title: 'New test',
-  repeatTitle: 'Repeat test',
+  repeatTitle: 'Repeat',
   editTitle: 'Edit test',
   newCase: 'New case',
   scan: 'Scan photo',

@@ -18,7 +18,6 @@ export const dose: typeof english = {
     other: 'O unas %{count} unidades de crioprecipitado; el contenido varía según el país.',
   },
   aboveUsualFirstDose: 'La primera dosis habitual es de %{min}–%{max} g, seguida de una nueva prueba.',
-  roundedTo: 'redondeado a %{step}',
   roundedUp: 'redondeado al alza',
   unit: {
     one: 'unidad',

@@ -1,9 +1,9 @@
 import type { entry as english } from '../en/entry';
 
 export const entry: typeof english = {
-  title: 'Nueva prueba',
-  repeatTitle: 'Prueba de control',
-  editTitle: 'Editar prueba',
+  title: 'Nuevo',
+  repeatTitle: 'Control',
+  editTitle: 'Editar',
   newCase: 'Nuevo caso',
   scan: 'Escanear',
   label: 'Etiqueta',

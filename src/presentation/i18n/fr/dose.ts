@@ -18,7 +18,6 @@ export const dose: typeof english = {
     other: 'Ou environ %{count} unités de cryoprécipité ; la teneur varie selon le pays.',
   },
   aboveUsualFirstDose: 'La première dose habituelle est de %{min} à %{max} g, suivie d’un nouveau test.',
-  roundedTo: 'arrondi à %{step}',
   roundedUp: 'arrondi au-dessus',
   unit: {
     one: 'unité',

@@ -1,9 +1,9 @@
 import type { entry as english } from '../en/entry';
 
 export const entry: typeof english = {
-  title: 'Nouveau test',
-  repeatTitle: 'Test de contrôle',
-  editTitle: 'Modifier le test',
+  title: 'Nouveau',
+  repeatTitle: 'Contrôle',
+  editTitle: 'Modifier',
   newCase: 'Nouveau cas',
   scan: 'Scanner',
   label: 'Libellé',

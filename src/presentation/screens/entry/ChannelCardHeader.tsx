@@ -23,6 +23,17 @@ export function ChannelCardHeader({ result, limits, extent, errorCount, isExpand
   const { channel } = result;
   const outOfRangeCount = PARAMS.filter((param) => isOutsideLimits(result[param], limits[param])).length;
   const hasThumbnail = !isExpanded && hasAnyValue(result);
+  const summary = (
+    <Row wrap style={styles.summary}>
+      {hasThumbnail && (
+        <CurveThumbnail result={result} limits={limits} extent={extent} width={56} height={34} />
+      )}
+      {errorCount > 0 && <Badge tone="critical" label={t('entry.errorCount', { count: errorCount })} />}
+      {errorCount === 0 && outOfRangeCount > 0 && (
+        <Badge tone="warning" label={t('clinical.outOfRangeCount', { count: outOfRangeCount })} />
+      )}
+    </Row>
+  );
 
   return (
     <Touchable
@@ -31,21 +42,11 @@ export function ChannelCardHeader({ result, limits, extent, errorCount, isExpand
       onPress={() => dispatch(channelExpansionChanged({ channel, isExpanded: !isExpanded }))}
       style={styles.header}
     >
-      <Row fill wrap justify="space-between" gap="xs">
-        <ChannelTitle
-          channel={channel}
-          detail={hasThumbnail ? undefined : t(`clinical.channel.${channel}`)}
-        />
-        <Row wrap style={styles.summary}>
-          {hasThumbnail && (
-            <CurveThumbnail result={result} limits={limits} extent={extent} width={56} height={34} />
-          )}
-          {errorCount > 0 && <Badge tone="critical" label={t('entry.errorCount', { count: errorCount })} />}
-          {errorCount === 0 && outOfRangeCount > 0 && (
-            <Badge tone="warning" label={t('clinical.outOfRangeCount', { count: outOfRangeCount })} />
-          )}
-        </Row>
-      </Row>
+      <ChannelTitle
+        channel={channel}
+        detail={hasThumbnail ? undefined : t(`clinical.channel.${channel}`)}
+        accessory={summary}
+      />
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />
     </Touchable>
   );

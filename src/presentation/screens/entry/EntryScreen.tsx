@@ -1,5 +1,5 @@
 import { useCallback, useContext, useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { AppText, Button, Card, SPACE, UndoBar } from '../../../design-system';
 import { PatientCheck } from '../../components/PatientCheck';
 import { SettingsFaultNotices } from '../../components/SettingsFaultNotices';
@@ -16,6 +16,9 @@ import { InterpretButton } from './InterpretButton';
 import { InterpretHint } from './InterpretHint';
 import { useEntryGuard } from './useEntryGuard';
 
+/** Below this, two labeled buttons would wrap under the title and move the form at the first keystroke. */
+const TWO_LABELS_MIN_WIDTH = 380;
+
 function selectTitleKey({ entry: { form, isPatientCheckPending } }: RootState) {
   if (isPatientCheckPending) return 'entry.title';
   if (form.recordIdentity) return 'entry.editTitle';
@@ -26,6 +29,7 @@ function HeaderActions() {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
   const isFormFilled = useAppSelector((state) => hasContent(state.entry.form));
 
   const clearCase = () => {
@@ -41,7 +45,14 @@ function HeaderActions() {
       {isFormFilled && (
         <Button variant="raised" size="compact" label={t('entry.newCase')} onPress={clearCase} />
       )}
-      <Button variant="raised" size="compact" icon="scan" label={t('entry.scan')} onPress={openScan} />
+      <Button
+        variant="raised"
+        size="compact"
+        icon="scan"
+        isIconOnly={isFormFilled && width < TWO_LABELS_MIN_WIDTH}
+        label={t('entry.scan')}
+        onPress={openScan}
+      />
     </>
   );
 }

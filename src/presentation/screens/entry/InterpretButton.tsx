@@ -1,5 +1,5 @@
 import { Keyboard } from 'react-native';
-import { Button, SHADOWS } from '../../../design-system';
+import { Button } from '../../../design-system';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectCanInterpret } from '../../store/entrySelectors';
@@ -23,7 +23,5 @@ export function InterpretButton({ placement }: { placement: 'footer' | 'keypad' 
 
   const commonProps = { label: t('entry.interpret'), isDisabled: !canInterpret, onPress: openResults };
   if (placement === 'keypad') return <Button {...commonProps} size="compact" />;
-  return (
-    <Button {...commonProps} icon="pulse" testID="interpret-button" style={{ boxShadow: SHADOWS.floating }} />
-  );
+  return <Button {...commonProps} icon="pulse" testID="interpret-button" />;
 }

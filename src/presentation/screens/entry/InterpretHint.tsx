@@ -1,5 +1,6 @@
 import { useContext } from 'react';
-import { AppText, Button, createThemedStyles, RADIUS, SHADOWS, SPACE } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { AppText, Button } from '../../../design-system';
 import { splitFieldKey } from '../../../domain/entities/channel';
 import { FieldRegistryContext } from '../../components/keypad/fieldRegistry';
 import { formatFieldName } from '../../format/fieldText';
@@ -12,7 +13,6 @@ import { getFieldIndex } from './fieldIndexes';
 /** Says why Interpret is disabled. For a field error, it opens and focuses that field. */
 export function InterpretHint() {
   const { t } = useLocalizer();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const fieldRegistry = useContext(FieldRegistryContext);
   const canInterpret = useAppSelector(selectCanInterpret);
@@ -21,7 +21,7 @@ export function InterpretHint() {
   if (canInterpret) return null;
   if (!errorField) {
     return (
-      <AppText variant="caption" color="onFill" style={styles.hint}>
+      <AppText variant="caption" color="secondary" style={styles.hint}>
         {t('entry.hintIncomplete')}
       </AppText>
     );
@@ -46,16 +46,4 @@ export function InterpretHint() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  hint: {
-    alignSelf: 'center',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: 6,
-    borderRadius: RADIUS.field,
-    overflow: 'hidden',
-    textAlign: 'center',
-    backgroundColor: colors.text,
-    pointerEvents: 'none',
-  },
-  errorHint: { alignSelf: 'center', boxShadow: SHADOWS.floating },
-}));
+const styles = StyleSheet.create({ hint: { textAlign: 'center' }, errorHint: { alignSelf: 'center' } });

@@ -5,6 +5,7 @@ import type { Interpretation } from '../../../domain/entities/interpretation';
 import { CHANNEL_COLORS } from '../../components/channelColors';
 import { CurveThumbnail } from '../../components/curve/CurveThumbnail';
 import { Headline } from '../../components/evaluation/Headline';
+import { FindingBadges } from '../../components/FindingBadges';
 import { useLocalizer } from '../../i18n/useLocalizer';
 
 export function SummaryCard({ interpretation }: { interpretation: Interpretation }) {
@@ -14,6 +15,7 @@ export function SummaryCard({ interpretation }: { interpretation: Interpretation
   return (
     <Card style={styles.card}>
       <Headline evaluation={interpretation} />
+      {findings.length > 1 && <FindingBadges evaluation={interpretation} />}
       <Row aria-hidden gap="xs">
         {channels.map((result) => (
           <Column key={result.channel} fill style={styles.curve}>
