@@ -10,6 +10,10 @@ import { version } from './package.json';
 import { expoHaptics } from './src/adapters/expoHaptics';
 import { createHttpConnectivity } from './src/adapters/links/createHttpConnectivity';
 import { expoLinkOpener } from './src/adapters/links/expoLinkOpener';
+import { expoCamera } from './src/adapters/scan/expoCamera';
+import { expoPhotoFiles } from './src/adapters/scan/expoPhotoFiles';
+import { expoPhotoGallery } from './src/adapters/scan/expoPhotoGallery';
+import { mlkitTextRecognizer } from './src/adapters/scan/mlkitTextRecognizer';
 import { expoReportSharing } from './src/adapters/sharing/expoReportSharing';
 import { createRepositories } from './src/adapters/storage/createRepositories';
 import { App } from './src/App';
@@ -23,6 +27,10 @@ const services: AppServices = {
   connectivity: createHttpConnectivity(),
   linkOpener: expoLinkOpener,
   reportSharing: expoReportSharing,
+  camera: expoCamera,
+  photoGallery: expoPhotoGallery,
+  photoFiles: expoPhotoFiles,
+  textRecognizer: mlkitTextRecognizer,
 };
 
 void preventAutoHideAsync();

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { App } from '../src/App';
 import { createDevServices } from './createDevServices';
+import { SampleValuesBanner } from './scan/SampleValuesBanner';
 import { seedStorage } from './seedStorage';
 
 const services = createDevServices();
@@ -9,5 +10,11 @@ const seeding = seedStorage();
 export function DevApp() {
   const [isSeeded, setIsSeeded] = useState(false);
   useEffect(() => void seeding.then(() => setIsSeeded(true)), []);
-  return isSeeded ? <App services={services} /> : null;
+  if (!isSeeded) return null;
+  return (
+    <>
+      <SampleValuesBanner />
+      <App services={services} />
+    </>
+  );
 }

@@ -8,6 +8,7 @@ import { createRepositories } from '../src/adapters/storage/createRepositories';
 import type { AppServices } from '../src/ports/AppServices';
 import { browserConnectivity, browserReportSharing } from './browserStandIns';
 import { getPreviewOption, IS_BROWSER } from './previewOptions';
+import { createDevScanServices } from './scan/createDevScanServices';
 import { addStorageFault } from './storageFault';
 
 /** The real adapters wherever they work in Expo Go or the browser, and stand-ins for the rest. */
@@ -24,5 +25,6 @@ export function createDevServices(): AppServices {
     connectivity: IS_BROWSER ? browserConnectivity : createHttpConnectivity(),
     linkOpener: expoLinkOpener,
     reportSharing: IS_BROWSER ? browserReportSharing : expoReportSharing,
+    ...createDevScanServices(),
   };
 }

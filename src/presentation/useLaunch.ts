@@ -24,7 +24,10 @@ export function useLaunch(store: AppStore, services: AppServices): boolean {
     if (!isReady) return;
     hideSplashScreen();
     // A failed cleanup runs again at the next launch.
-    void Promise.allSettled([services.reportSharing.deleteExpiredImages()]);
+    void Promise.allSettled([
+      services.reportSharing.deleteExpiredImages(),
+      services.photoFiles.deleteAllPhotos(),
+    ]);
     return startDraftPersistence(store, services.repositories.draft);
   }, [isReady, services, store]);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createRepositories } from '../../src/adapters/storage/createRepositories';
+import { createFakeScanServices } from './createFakeScanServices';
 
 export function createFakeServices(storage) {
   return {
@@ -14,5 +15,6 @@ export function createFakeServices(storage) {
       shareText: jest.fn().mockResolvedValue(undefined),
       deleteExpiredImages: jest.fn().mockResolvedValue(undefined),
     },
+    ...createFakeScanServices(),
   };
 }
