@@ -3,6 +3,7 @@ import { clinical } from './clinical';
 import { common } from './common';
 import { dose } from './dose';
 import { entry } from './entry';
+import { evidence } from './evidence';
 import { guide } from './guide';
 import { history } from './history';
 import { practice } from './practice';
@@ -17,6 +18,7 @@ export const messages = {
   common,
   dose,
   entry,
+  evidence,
   guide,
   history,
   practice,

@@ -1,7 +1,148 @@
+import { useState } from 'react';
+import { PATTERN_EXAMPLES } from '../../../config/guideExamples';
+import {
+  AppText,
+  Card,
+  Column,
+  GroupedList,
+  GroupedListItem,
+  Icon,
+  OptionBar,
+  Row,
+} from '../../../design-system';
+import { FINDING_CODES, type FindingCode } from '../../../domain/entities/finding';
+import { RANGE_SET_IDS, type RangeSet, type RangeSetId } from '../../../domain/entities/rangeSet';
+import { PROTAMINE_CT_RATIO } from '../../../domain/interpretation/ruleConstants';
+import { CurveGrid } from '../../components/curve/CurveGrid';
+import { ReadingChips } from '../../components/ReadingChips';
+import { formatRangeSetPhrase } from '../../format/caseText';
+import { describePatternRule } from '../../format/ruleText';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { StackPage } from '../../layout/StackPage';
+import { TwoColumns } from '../../layout/TwoColumns';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectPreferences, selectRangeSet } from '../../store/settingsSlice';
+import { ArticleCard } from './ArticleCard';
+import { PatternAdviceCard } from './PatternAdviceCard';
+import { PATTERN_PITFALLS } from './patternPitfalls';
 
-export function PatternScreen() {
+interface PatternProps {
+  code: FindingCode;
+  rangeSet: RangeSet;
+}
+
+function ExampleCard({ code, rangeSet }: PatternProps) {
   const { t } = useLocalizer();
-  return <StackPage title={t('guide.title')}>{null}</StackPage>;
+  const { channels, trigger, comparedFieldKeys } = PATTERN_EXAMPLES[code];
+  const source = { channels, rangeSet };
+  return (
+    <Card>
+      <AppText role="heading" variant="overline" color="secondary">
+        {t('guide.pattern.example')}
+      </AppText>
+      <CurveGrid source={source} />
+      <AppText variant="cardTitle">{t(`guide.pattern.appearance.${code}`)}</AppText>
+      <ReadingChips source={source} fieldKeys={[trigger.fieldKey, ...comparedFieldKeys]} />
+    </Card>
+  );
+}
+
+function RuleCard({
+  code,
+  rangeSet,
+  onSelectRangeSet,
+}: PatternProps & { onSelectRangeSet: (id: RangeSetId) => void }) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { condition, marked } = describePatternRule(code, rangeSet, localizer);
+  return (
+    <ArticleCard title={t('guide.pattern.rule')}>
+      <OptionBar
+        label={t('guide.pattern.rangeSet')}
+        options={RANGE_SET_IDS.map((id) => ({ value: id, label: t(`clinical.rangeSet.${id}`) }))}
+        selectedValue={rangeSet.id}
+        onSelect={onSelectRangeSet}
+      />
+      <Column accessible gap="xxs">
+        <AppText variant="overline" color="warning">
+          {t('guide.pattern.foundWhen')}
+        </AppText>
+        <AppText>{condition}</AppText>
+      </Column>
+      <Column accessible gap="xxs">
+        <AppText variant="overline" color="critical">
+          {t('guide.pattern.markedWhen')}
+        </AppText>
+        <AppText>{marked}</AppText>
+      </Column>
+      {rangeSet.id === 'pediatric' && (
+        <AppText variant="detail" color="secondary">
+          {t('clinical.rangeSetNote.pediatric')}
+        </AppText>
+      )}
+    </ArticleCard>
+  );
+}
+
+function PitfallsCard({ code }: { code: FindingCode }) {
+  const { t, formatNumber } = useLocalizer();
+  return (
+    <ArticleCard title={t('guide.pattern.pitfalls')}>
+      {PATTERN_PITFALLS[code].map(([situation, caution]) => (
+        <Row key={situation} accessible align="flex-start">
+          <Icon name="alert-circle-outline" color="warning" />
+          <Column fill gap="xxs">
+            <AppText variant="bodyStrong">
+              {t(situation, { ratio: formatNumber(PROTAMINE_CT_RATIO) })}
+            </AppText>
+            <AppText color="secondary">{t(caution)}</AppText>
+          </Column>
+        </Row>
+      ))}
+    </ArticleCard>
+  );
+}
+
+export function PatternScreen({ route, navigation }: ScreenProps<'GuidePattern'>) {
+  const { code } = route.params;
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  // The choice on this page is for reading only: it leaves the active set in Settings unchanged.
+  const [rangeSetId, setRangeSetId] = useState(useAppSelector(selectPreferences).activeRangeSetId);
+  const rangeSet = useAppSelector((state) => selectRangeSet(state, rangeSetId));
+  const nextCode = FINDING_CODES[FINDING_CODES.indexOf(code) + 1];
+
+  return (
+    <StackPage
+      title={t(`clinical.finding.${code}`)}
+      subtitle={formatRangeSetPhrase(rangeSet, localizer)}
+      width="wide"
+    >
+      <TwoColumns
+        first={
+          <>
+            <ExampleCard code={code} rangeSet={rangeSet} />
+            <RuleCard code={code} rangeSet={rangeSet} onSelectRangeSet={setRangeSetId} />
+          </>
+        }
+        second={
+          <>
+            <PatternAdviceCard code={code} />
+            <PitfallsCard code={code} />
+            {nextCode && (
+              <GroupedList>
+                <GroupedListItem
+                  icon="pulse"
+                  title={t('guide.pattern.next')}
+                  detail={t(`clinical.finding.${nextCode}`)}
+                  onPress={() => navigation.replace('GuidePattern', { code: nextCode })}
+                />
+              </GroupedList>
+            )}
+          </>
+        }
+      />
+    </StackPage>
+  );
 }

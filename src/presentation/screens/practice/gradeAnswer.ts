@@ -1,0 +1,36 @@
+import type { Evaluation } from '../../../domain/entities/evaluation';
+import { FINDING_CODES, type FindingCode } from '../../../domain/entities/finding';
+
+export const ANSWER_OPTIONS = [...FINDING_CODES, 'NO_PATTERN'] as const;
+export type AnswerOption = FindingCode | 'NO_PATTERN';
+
+export type OptionMark = 'identified' | 'missed' | 'notFound' | 'notAssessable';
+
+export interface Grade {
+  verdict: 'correct' | 'partlyCorrect' | 'incorrect';
+  /** The options that were selected or expected, in `ANSWER_OPTIONS` order. */
+  marks: { option: AnswerOption; mark: OptionMark }[];
+}
+
+/** `NO_PATTERN` and the patterns exclude each other. */
+export function toggleOption(selection: AnswerOption[], option: AnswerOption): AnswerOption[] {
+  if (selection.includes(option)) return selection.filter((selected) => selected !== option);
+  if (option === 'NO_PATTERN') return [option];
+  return [...selection.filter((selected) => selected !== 'NO_PATTERN'), option];
+}
+
+export function gradeAnswer(selection: AnswerOption[], { findings, notAssessable }: Evaluation): Grade {
+  const expected: AnswerOption[] = findings.length > 0 ? findings.map(({ code }) => code) : ['NO_PATTERN'];
+
+  function getMark(option: AnswerOption): OptionMark {
+    if (expected.includes(option)) return selection.includes(option) ? 'identified' : 'missed';
+    return notAssessable.some(({ code }) => code === option) ? 'notAssessable' : 'notFound';
+  }
+
+  const marks = ANSWER_OPTIONS.filter(
+    (option) => selection.includes(option) || expected.includes(option),
+  ).map((option) => ({ option, mark: getMark(option) }));
+  const identifiedCount = marks.filter(({ mark }) => mark === 'identified').length;
+  if (identifiedCount === marks.length) return { verdict: 'correct', marks };
+  return { verdict: identifiedCount > 0 ? 'partlyCorrect' : 'incorrect', marks };
+}
