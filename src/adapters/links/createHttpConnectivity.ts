@@ -9,7 +9,13 @@ export function createHttpConnectivity(timeoutMs = DEFAULT_TIMEOUT_MS): Connecti
       const timer = setTimeout(() => controller.abort(), timeoutMs);
       try {
         // Publishers answer HEAD with 403 or 405, so the status is irrelevant.
-        await fetch(url, { method: 'HEAD', credentials: 'omit', signal: controller.signal });
+        // A redirect is an answer too. Following it would contact further hosts, and fail on one without HTTPS.
+        await fetch(url, {
+          method: 'HEAD',
+          redirect: 'manual',
+          credentials: 'omit',
+          signal: controller.signal,
+        });
         return true;
       } catch {
         return false;
