@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { App } from '../src/App';
 import { createDevServices } from './createDevServices';
 import { SampleValuesBanner } from './scan/SampleValuesBanner';
@@ -12,9 +13,9 @@ export function DevApp() {
   useEffect(() => void seeding.then(() => setIsSeeded(true)), []);
   if (!isSeeded) return null;
   return (
-    <>
+    <View style={{ flex: 1 }}>
       <SampleValuesBanner />
       <App services={services} />
-    </>
+    </View>
   );
 }

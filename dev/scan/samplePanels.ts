@@ -2,8 +2,8 @@ import type { WordBox } from '../../src/domain/scan/scanTypes';
 import type { ScanScenario } from './scanScenario';
 
 /** In pixels. */
-export const PHOTO_SIZE = { width: 1200, height: 1600 };
-export const SCREEN_BOX = { x: 110, y: 420, width: 980, height: 760 };
+export const PHOTO_SIZE = { width: 1200, height: 2000 };
+export const SCREEN_BOX = { x: 110, y: 620, width: 980, height: 760 };
 export const PANEL_SIZE = { width: SCREEN_BOX.width / 2, height: SCREEN_BOX.height / 2 };
 export const FONT_SIZE = 30;
 const CHARACTER_WIDTH = 0.6 * FONT_SIZE;

@@ -7,7 +7,7 @@ import { fitRegion } from './photoGeometry';
 
 const EXCERPT_SIZE = { width: 132, height: 36 };
 /** The margins around the value, in text heights. */
-const MARGINS = { left: 3.6, right: 2, vertical: 0.4 };
+const MARGINS = { left: 4, right: 2, vertical: 0.4 };
 
 /** The line of the photo that a doubtful value was read from. */
 export function PhotoExcerpt({ photo, box }: { photo: Photo; box: BoundingBox }) {
