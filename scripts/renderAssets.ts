@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import { chromium } from 'playwright-core';
+
+import { launchChromium } from '../e2e/launchChromium';
 
 const IMAGE_SIZE_PX = 1024;
 const ICON_VIEW_BOX = '0 0 1024 1024';
@@ -19,8 +19,7 @@ const IMAGES = [
 
 async function renderAssets(): Promise<void> {
   const artwork = readFileSync('assets/artwork.svg', 'utf8');
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX } });
     for (const { name, viewBox, layerIds } of IMAGES) {

@@ -7,8 +7,6 @@ import { draftSchema } from './schemas/draftSchema';
 import { preferencesSchema, protocolSchema } from './schemas/settingsSchemas';
 import { DRAFT_KEY, PREFERENCES_KEY, PROTOCOL_KEY } from './storageKeys';
 
-export type { KeyValueStorage };
-
 export function createRepositories(storage: KeyValueStorage): Repositories {
   return {
     interpretations: createInterpretationRepository(storage),
