@@ -1,14 +1,9 @@
-import type { WordBox } from '../../src/domain/scan/scanTypes';
-import { generateReport, type Report, type ReportChannel, type ReportLine } from './generateReport';
+import { formatHeading, formatValue, generateReport, type Layout, type ReportLine } from './generateReport';
+import { AMBIGUOUS_PANEL_LAYOUTS, PANEL_LAYOUTS } from './panelLayouts';
 import { createRandom } from './random';
 import type { Sample } from './samples';
-import { arrangePanels, moveBoxes, typesetTable, typesetText } from './typeset';
+import { typesetTable, typesetText } from './typeset';
 import { joinWords, photographPage } from './variations';
-
-type Layout = (report: Report) => WordBox[];
-
-const formatValue = ({ text, unit }: ReportLine) => `${text} ${unit}`;
-const formatHeading = ({ label, unit }: ReportLine) => `${label} (${unit})`;
 
 function createRowLayout(
   header: string[],
@@ -32,35 +27,6 @@ function createSectionLayout(header: string[], createRow: (line: ReportLine) => 
       [header, ...channels.flatMap(({ channel, lines }) => [[channel], ...lines.map(createRow)])],
       style,
     );
-}
-
-function createPanelLayout(
-  columnCount: number,
-  typesetPanel: (channel: ReportChannel, report: Report) => WordBox[],
-): Layout {
-  return (report) =>
-    arrangePanels(
-      report.channels.map((channel) => typesetPanel(channel, report)),
-      columnCount,
-    );
-}
-
-function typesetList({ lines }: ReportChannel, { style }: Report): WordBox[] {
-  return typesetTable(
-    lines.map((line) => [line.label, formatValue(line)]),
-    { ...style, headerAlignment: style.cellAlignment },
-  );
-}
-
-function typesetAxes(): WordBox[] {
-  return [
-    ...['60', '40', '20', '', '20', '40', '60'].flatMap((text, index) =>
-      typesetText(text, 0, 40 + index * 24, 'left', 0.7),
-    ),
-    ...['10', '20', '30', '40', 'min'].flatMap((text, index) =>
-      typesetText(text, 50 + index * 50, 210, 'left', 0.7),
-    ),
-  ];
 }
 
 /** Arrangements that the recorded samples do not show. */
@@ -120,6 +86,12 @@ export const LAYOUTS: Record<string, Layout> = {
   'sections, name and label': createSectionLayout(['', '', '', ''], (line) => [
     `${line.name} (${line.label})`,
     line.range,
+    line.text,
+    line.unit,
+  ]),
+  'sections, name and label columns': createSectionLayout(['', '', '', ''], (line) => [
+    line.label,
+    line.name,
     line.text,
     line.unit,
   ]),
@@ -183,13 +155,6 @@ export const LAYOUTS: Record<string, Layout> = {
       ]),
       style,
     ),
-  'one sentence for each parameter': ({ channels, style }) =>
-    typesetTable(
-      channels[0].lines.map(({ label }, index) => [
-        `${label}: ${channels.map(({ channel, lines }) => `${channel} ${formatValue(lines[index])}`).join(', ')}`,
-      ]),
-      style,
-    ),
   'narrow receipt': ({ channels, style }) =>
     typesetTable(
       channels.flatMap(({ channel, lines }) => [
@@ -198,49 +163,10 @@ export const LAYOUTS: Record<string, Layout> = {
       ]),
       style,
     ),
-  'cards, label above value': createPanelLayout(2, ({ channel, lines }, { style }) => [
-    ...typesetText(channel, 0, 0),
-    ...lines.flatMap((line, index) => {
-      const x = 60 + (index % 3) * 170;
-      const y = 40 + Math.floor(index / 3) * 80;
-      return [
-        ...typesetText(line.label, x, y, style.cellAlignment),
-        ...typesetText(formatValue(line), x, y + 30, style.cellAlignment, 1.4),
-      ];
-    }),
-  ]),
-  'one small table for each channel': createPanelLayout(1, ({ channel, lines }, { style }) => [
-    ...typesetText(channel, 0, 0),
-    ...moveBoxes(
-      typesetTable(
-        [lines.map(formatHeading), lines.map(({ text }) => text), lines.map(({ range }) => range)],
-        style,
-      ),
-      0,
-      40,
-    ),
-  ]),
-  'panels, name over curve': createPanelLayout(2, (channel, report) => [
-    ...typesetText(channel.channel, 0, 0),
-    ...typesetAxes(),
-    ...moveBoxes(typesetList(channel, report), 330, 40),
-  ]),
-  'panels, curve on the right': createPanelLayout(2, (channel, report) => [
-    ...typesetText(channel.channel, 0, 0),
-    ...moveBoxes(typesetList(channel, report), 0, 40),
-    ...moveBoxes(typesetAxes(), report.style.columnGap + 130, 0),
-  ]),
-  'panels, two pairs a row': createPanelLayout(2, ({ channel, lines }) => [
-    ...typesetText(channel, 210, 0, 'center'),
-    ...lines.flatMap((line, index) => {
-      const x = (index % 2) * 220;
-      const y = 40 + Math.floor(index / 2) * 34;
-      return [...typesetText(line.label, x, y), ...typesetText(formatValue(line), x + 190, y, 'right')];
-    }),
-  ]),
+  ...PANEL_LAYOUTS,
 };
 
-/** Arrangements in which no value can be attributed with certainty, so none may be ticked. */
+/** Arrangements whose values the parser cannot attribute with certainty, so none may be ticked. */
 export const AMBIGUOUS_LAYOUTS: Record<string, Layout> = {
   'two runs': createRowLayout(['Test', '09:10', '09:55', 'Unit'], (line, channel) => [
     `${channel} ${line.label}`,
@@ -253,14 +179,18 @@ export const AMBIGUOUS_LAYOUTS: Record<string, Layout> = {
     formatValue(line),
     line.value === null ? '' : `${line.value + 1} ${line.unit}`,
   ]),
+  'one sentence for each parameter': ({ channels, style }) =>
+    typesetTable(
+      channels[0].lines.map(({ label }, index) => [
+        `${label}: ${channels.map(({ channel, lines }) => `${channel} ${formatValue(lines[index])}`).join(', ')}`,
+      ]),
+      style,
+    ),
   'reference ranges only': createRowLayout(['', ''], (line, channel) => [
     `${channel} ${line.label}`,
     `${line.range} ${line.unit}`,
   ]),
-  'panels, name as caption': createPanelLayout(2, (channel, report) => [
-    ...typesetList(channel, report),
-    ...typesetText(channel.channel, 0, channel.lines.length * report.style.rowPitch),
-  ]),
+  ...AMBIGUOUS_PANEL_LAYOUTS,
 };
 
 /** `count` photographed pages of each layout. Every second page has its words joined. */

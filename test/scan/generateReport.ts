@@ -1,4 +1,5 @@
 import { PARAM_UNITS, type Channel, type Param } from '../../src/domain/entities/channel';
+import type { WordBox } from '../../src/domain/scan/scanTypes';
 import { pickItem, pickNumber, shuffleItems, type Random } from './random';
 import type { TableStyle } from './typeset';
 
@@ -23,6 +24,11 @@ export interface Report {
   channels: ReportChannel[];
   style: TableStyle;
 }
+
+export type Layout = (report: Report) => WordBox[];
+
+export const formatValue = ({ text, unit }: ReportLine) => `${text} ${unit}`;
+export const formatHeading = ({ label, unit }: ReportLine) => `${label} (${unit})`;
 
 // Label, reference range, and the name in English, Spanish and French.
 const PARAMETERS = {

@@ -79,6 +79,13 @@ const splitWords: Variation = (boxes) =>
     ];
   });
 
+/** Adds the margin that some engines leave around a word. */
+const padBoxes: Variation = (boxes) =>
+  boxes.map(({ text, x, y, width, height }) => {
+    const margin = 0.12 * height;
+    return { text, x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+  });
+
 /** A handheld photo of a flat page. */
 export const photographPage: Variation = (boxes, random) =>
   [jitterBoxes, addPerspective, tiltBoxes].reduce((result, vary) => vary(result, random), boxes);
@@ -92,6 +99,7 @@ export const LOSSLESS_VARIATIONS: Record<string, Variation> = {
   'turned by 180°': (boxes) => rotateBoxes(boxes, 180),
   'turned by 270°': (boxes) => rotateBoxes(boxes, 270),
   shuffled: (boxes, random) => shuffleItems(random, boxes),
+  padded: padBoxes,
   'words split': splitWords,
 };
 

@@ -2,10 +2,11 @@ import { FIELD_KEYS } from '../entities/channel';
 import type { AssessedValue } from './confidence/assessValues';
 import { computeConfidence, resolveFields, type ResolvedFields } from './confidence/resolveFields';
 import { selectHypothesis } from './confidence/selectHypothesis';
-import { rectifyWords } from './geometry/rectifyWords';
+import { rectifyWords, selectUsableBoxes } from './geometry/rectifyWords';
+import { createPage } from './layout/createPage';
 import { findRowChannels } from './layout/findRowChannels';
-import { groupLabels } from './layout/groupLabels';
-import { createPage } from './layout/page';
+import { getParams, groupLabels } from './layout/groupLabels';
+
 import { readLines } from './layout/readLines';
 import { readValuesBelowLabels } from './layout/readValuesBelowLabels';
 import { readValuesBesideLabels } from './layout/readValuesBesideLabels';
@@ -27,7 +28,7 @@ export const MAX_WORD_COUNT = 5000;
 function findRefusal({ text, boxes }: Recognition): ScanRefusal | null {
   const wordCount = boxes.length > 0 ? boxes.length : text.trim().split(/\s+/, MAX_WORD_COUNT + 1).length;
   if (wordCount > MAX_WORD_COUNT) return 'tooManyWords';
-  return detectOtherAnalyzer(normalizeText(boxes.length > 0 ? boxes.map((box) => box.text).join(' ') : text));
+  return detectOtherAnalyzer(normalizeText([text, ...boxes.map((box) => box.text)].join(' ')));
 }
 
 /** Reads the page under each plausible geometry and in both directions, and keeps the most coherent result. */
@@ -42,6 +43,7 @@ function readBoxes(boxes: readonly WordBox[]): ResolvedFields {
       fields: resolveFields(readValues(page, layout, rowChannels)),
       support,
       orderScore,
+      labelCount: getParams(page.labels).length,
     }));
   });
   return selectHypothesis(hypotheses);
@@ -66,8 +68,8 @@ export function parseRecognizedText(recognition: Recognition): ScanResult {
   const refusal = findRefusal(recognition);
   if (refusal) return { rows: [], fieldsWithoutValue: [], refusal };
 
-  const fields =
-    recognition.boxes.length > 0 ? readBoxes(recognition.boxes) : resolveFields(readLines(recognition.text));
+  const boxes = selectUsableBoxes(recognition.boxes);
+  const fields = boxes.length > 0 ? readBoxes(boxes) : resolveFields(readLines(recognition.text));
   return {
     rows: FIELD_KEYS.flatMap((fieldKey) => fields.get(fieldKey) ?? []).map(createRow),
     fieldsWithoutValue: FIELD_KEYS.filter((fieldKey) => fields.get(fieldKey) === null),

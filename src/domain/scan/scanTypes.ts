@@ -12,7 +12,7 @@ export interface WordBox extends BoundingBox {
   text: string;
 }
 
-/** The output of a text recognizer. `text` is parsed only when `boxes` is empty. */
+/** The output of a text recognizer. `text` is parsed only when no box has a size. */
 export interface Recognition {
   text: string;
   boxes: WordBox[];
@@ -26,7 +26,7 @@ export const SCAN_REASONS = [
   'conflictingValues',
   // The value is implausible, or does not fit the test's other values, for example A5 above MCF.
   'contradictsChannel',
-  // The last digits may be a misread unit: `69 s` read as `695`, `4%` as `496`.
+  // The unit may have been read as digits (`69 s` as `695`, `4%` as `496`). `value` omits those digits.
   'unitMayBeDigit',
   // A digit was read as a letter or has a stray mark beside it, so the number may be wrong or incomplete.
   'valueMisread',

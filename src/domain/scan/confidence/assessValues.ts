@@ -1,9 +1,16 @@
 import { PARAM_UNITS, type Channel, type Param } from '../../entities/channel';
 import { parseFieldText } from '../../entry/parseFieldText';
 import { findMinimum, getShare } from '../collections';
-import { getHorizontalGap } from '../geometry/extent';
+import { getHorizontalGap, ROW_TOLERANCE } from '../geometry/extent';
 import { isNumber } from '../layout/page';
-import { createBlockingDoubt, createDoubt, type Cell, type Doubt, type Reading } from '../layout/reading';
+import {
+  createBlockingDoubt,
+  createDoubt,
+  MAX_SPLIT_DIGIT_GAP,
+  type Cell,
+  type Doubt,
+  type Reading,
+} from '../layout/reading';
 import type { BoundingBox } from '../scanTypes';
 import type { Unit } from '../text/token';
 
@@ -24,7 +31,7 @@ interface PageStyle {
 }
 
 const MAX_UNIT_GAP = 2.5;
-const MAX_SPLIT_DIGIT_GAP = 0.7;
+
 const MIN_UNIT_SHARE = 0.3;
 const MIN_FIXED_POINT_COUNT = 3;
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -36,12 +43,12 @@ const MALFORMED_PATTERN = /^0\d|[.,]\d[1-9]$/;
 const MISREAD_UNIT_PATTERNS = { s: /^(\d+)5$/, '%': /^(\d+?)(?:96|[690])$/, mm: null };
 const MIN_DIGITS_WITHOUT_UNIT = { s: 2, '%': 1, mm: 1 };
 
-function getAdjacentUnit({ number, context }: Cell): Unit | null {
+function getFollowingUnit({ number, context }: Cell, maxGap: number): Unit | null {
   if (number.token.unit) return number.token.unit;
-  const next = context.find(({ left }) => left > number.left);
-  return next?.token.kind === 'unit' && getHorizontalGap(number, next) < MAX_UNIT_GAP
-    ? next.token.unit
-    : null;
+  const next = context.find(
+    (item) => item.left > number.left && Math.abs(item.y - number.y) < 2 * ROW_TOLERANCE,
+  );
+  return next?.token.kind === 'unit' && getHorizontalGap(number, next) < maxGap ? next.token.unit : null;
 }
 
 /** The value's own unit, or else those of its label and of its row's unit column. */
@@ -57,7 +64,8 @@ function detectPageStyle(readings: readonly Reading[]): PageStyle {
   );
   const isFixedPoint = fixedPointReadings.length >= MIN_FIXED_POINT_COUNT;
   return {
-    hasAdjacentUnits: getShare(cells, (cell) => getAdjacentUnit(cell) !== null) >= MIN_UNIT_SHARE,
+    hasAdjacentUnits:
+      getShare(cells, (cell) => getFollowingUnit(cell, MAX_UNIT_GAP) !== null) >= MIN_UNIT_SHARE,
     hasUnits: getShare(cells, (cell) => getUnits(cell).length > 0) >= MIN_UNIT_SHARE,
     fixedPointUnits: new Set(isFixedPoint ? fixedPointReadings.map(({ param }) => PARAM_UNITS[param]) : []),
   };
@@ -68,7 +76,7 @@ function removeMisreadUnit(cell: Cell, param: Param, style: PageStyle): string |
   const { digits } = cell.number.token;
   const unit = PARAM_UNITS[param];
   const remainder = MISREAD_UNIT_PATTERNS[unit]?.exec(digits)?.[1];
-  if (remainder === undefined || getAdjacentUnit(cell) !== null) return null;
+  if (remainder === undefined || getFollowingUnit(cell, Infinity) !== null) return null;
   const isImpossiblePercentage = unit === '%' && Number(digits) > 100;
   if (!style.hasAdjacentUnits && !isImpossiblePercentage) return null;
   return remainder.length >= MIN_DIGITS_WITHOUT_UNIT[unit] ? remainder : digits;

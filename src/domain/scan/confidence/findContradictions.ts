@@ -15,6 +15,8 @@ const MAX_GROWTH_FACTOR = 2;
 const MAX_GROWTH_MARGIN_MM = 5;
 const MAX_DECLINE_WITHOUT_LYSIS_MM = 2;
 const MAX_ML_WITHOUT_LYSIS_PERCENT = 15;
+// Outside FIBTEM, one digit with no other amplitude to confirm it has usually lost its first digit.
+const MIN_UNCONFIRMED_AMPLITUDE_MM = 10;
 // CFT is the time to reach this amplitude.
 const CFT_AMPLITUDE_MM = 20;
 
@@ -38,6 +40,10 @@ function findChannelContradictions(values: FieldValues, channel: Channel): Param
   if (getValue('a10') > maxA10) params.push('a5', 'a10');
   if (!hasLysis && getValue('a5') > getValue('a10') + MAX_DECLINE_WITHOUT_LYSIS_MM) params.push('a5', 'a10');
   if (getValue('cft') > 0 && getValue('mcf') < CFT_AMPLITUDE_MM) params.push('cft', 'mcf');
+  const amplitudeParams = AMPLITUDE_PARAMS.filter((param) => getValue(param) >= 0);
+  if (channel !== 'FIBTEM' && amplitudeParams.length === 1) {
+    params.push(...amplitudeParams.filter((param) => getValue(param) < MIN_UNCONFIRMED_AMPLITUDE_MM));
+  }
   return params;
 }
 

@@ -11,31 +11,41 @@ export interface Hypothesis {
   support: number;
   /** From 0 to 1: how usual the order of the labels is. */
   orderScore: number;
+  /** The number of labels of supported parameters on the page. */
+  labelCount: number;
 }
 
 // Pairing labels with the wrong row produces these; other doubts are independent of the geometry.
 const MISPAIRING_REASONS: readonly ScanReason[] = ['contradictsChannel', 'overLimit', 'weakAlignment'];
 const MISPAIRED_VALUE_SCORE = -0.5;
-const BLANK_FIELD_SCORE = 0.01;
+// Orders the hypotheses that have no credible value by how much they found.
+const TIE_BREAK_SCORE = 0.01;
 const MIN_RIVAL_SCORE_RATIO = 0.9;
+const MIN_VALUES_PER_LABEL = 0.4;
 
-function scoreField(field: AssessedValue | null): number {
-  if (!field) return BLANK_FIELD_SCORE;
-  const isMispaired = field.doubts.some(
+function getValues(fields: ResolvedFields): AssessedValue[] {
+  return Array.from(fields.values()).filter((field) => field !== null);
+}
+
+function scoreValue({ doubts }: AssessedValue): number {
+  const isMispaired = doubts.some(
     ({ reason, isBlocking }) => isBlocking && MISPAIRING_REASONS.includes(reason),
   );
   return isMispaired ? MISPAIRED_VALUE_SCORE : 1;
 }
 
 function scoreHypothesis({ fields, support, orderScore }: Hypothesis): number {
-  const scores = Array.from(fields.values(), scoreField);
-  const total = scores.reduce((sum, score) => sum + score, 0);
-  // The floor keeps a reading whose every value is doubtful ahead of one that finds nothing.
-  return support * orderScore * Math.max(total, BLANK_FIELD_SCORE * (scores.length + countValues(fields)));
+  const values = getValues(fields);
+  const valueScore = values.reduce((sum, value) => sum + scoreValue(value), 0);
+  return support * orderScore * (Math.max(0, valueScore) + TIE_BREAK_SCORE * (fields.size + values.length));
 }
 
-function countValues(fields: ResolvedFields): number {
-  return Array.from(fields.values()).filter(Boolean).length;
+/** A less likely geometry that explains only a few labels may have aligned them by chance. */
+function isChanceAlignment(best: Hypothesis, hypotheses: readonly Hypothesis[]): boolean {
+  const isLessLikely = hypotheses.some(
+    ({ support, orderScore }) => support * orderScore > best.support * best.orderScore,
+  );
+  return isLessLikely && getValues(best.fields).length < MIN_VALUES_PER_LABEL * best.labelCount;
 }
 
 /** The best-supported fields. A value that a nearly as good hypothesis reads differently is unticked. */
@@ -47,12 +57,13 @@ export function selectHypothesis(hypotheses: readonly Hypothesis[]): ResolvedFie
   const [best, ...others] = sortBy(scoredHypotheses, ({ score }) => -score);
   if (!best) return new Map();
   const rivals = others.filter(({ score }) => score >= MIN_RIVAL_SCORE_RATIO * best.score);
+  const isByChance = isChanceAlignment(best, hypotheses);
   best.fields.forEach((field, fieldKey) => {
     const isDisputed = rivals.some(({ fields }) => {
       const rivalField = fields.get(fieldKey);
       return rivalField && !isBlocked(rivalField) && rivalField.value !== field?.value;
     });
-    if (isDisputed) field?.doubts.push(createBlockingDoubt('weakAlignment'));
+    if (isByChance || isDisputed) field?.doubts.push(createBlockingDoubt('weakAlignment'));
   });
   return best.fields;
 }

@@ -18,7 +18,8 @@ export interface LineFamily {
 }
 
 interface PointPair {
-  slope: number;
+  /** The slope of the line through both points, as a fractional bin index. */
+  slopeBin: number;
   offset: number;
   /** The slope error at which the two points are no longer aligned, in bins. */
   toleranceBins: number;
@@ -31,7 +32,7 @@ const MAX_SLOPE = 0.4;
 const SLOPE_STEP = 0.004;
 // The relative change of scale between the center of the page and its edge.
 const MAX_FORESHORTENING = 0.21;
-const FORESHORTENING_STEP = 0.015;
+const FORESHORTENING_STEP = 0.021;
 const ALIGNMENT_TOLERANCE = 0.4;
 const MIN_PAIR_DISTANCE = 1.5;
 // Among equally supported families, the least distorted one wins.
@@ -49,7 +50,11 @@ function collectPairs(points: readonly Point[]): PointPair[] {
       const slope = (second.across - first.across) / distance;
       if (slope > MAX_SLOPE || slope < -MAX_SLOPE) continue;
       const toleranceBins = Math.ceil(ALIGNMENT_TOLERANCE / distance / SLOPE_STEP);
-      pairs.push({ slope, offset: first.across - slope * first.along, toleranceBins });
+      pairs.push({
+        slopeBin: (slope + MAX_SLOPE) / SLOPE_STEP + 0.5,
+        offset: first.across - slope * first.along,
+        toleranceBins,
+      });
     }
   }
   return pairs;
@@ -60,11 +65,12 @@ function collectPairs(points: readonly Point[]): PointPair[] {
  * three second differences, so a vote costs the same at any tolerance.
  */
 function countVotesBySlope(pairs: readonly PointPair[], convergence: number): number[] {
+  const binShift = convergence / SLOPE_STEP;
   const differences = new Float64Array(BIN_COUNT + 2 * MAX_TOLERANCE_BINS);
-  for (const { slope, offset, toleranceBins } of pairs) {
-    const bin = Math.round((slope - convergence * offset + MAX_SLOPE) / SLOPE_STEP);
+  for (const { slopeBin, offset, toleranceBins } of pairs) {
+    const bin = slopeBin - binShift * offset;
     if (bin < 0 || bin >= BIN_COUNT) continue;
-    const peakIndex = bin + MAX_TOLERANCE_BINS;
+    const peakIndex = (bin | 0) + MAX_TOLERANCE_BINS;
     const weight = 1 / toleranceBins;
     differences[peakIndex - toleranceBins]! += weight;
     differences[peakIndex]! -= 2 * weight;

@@ -19,16 +19,24 @@ export interface RectifiedPage {
 
 const MIN_ELONGATED_WORD_LENGTH = 3;
 const MAX_HEIGHT_IN_CHARACTERS = 2;
-const MAX_ROW_FIT_WORDS = 140;
-const MAX_COLUMN_FIT_WORDS = 90;
+const MAX_ROW_FIT_WORDS = 110;
+const MAX_COLUMN_FIT_WORDS = 60;
 const MAX_ROW_HYPOTHESES = 3;
+// Each hypothesis costs one read of every word, so a crowded page gets fewer.
+const MAX_TOTAL_HYPOTHESIS_WORDS = 750;
 const MIN_ROW_SUPPORT = 0.6;
 const UPSIDE_DOWN_SUPPORT = 0.8;
 // Words with digits or capitals are the labels and values, as opposed to prose.
 const RESULT_WORD_PATTERN = /\d|[A-Z]{2}/;
 
-function isUsable({ text, x, y, width, height }: WordBox): boolean {
-  return text !== '' && Number.isFinite(x + y + width + height) && width > 0 && height > 0;
+/** The boxes that have text and an area, with their text normalized. */
+export function selectUsableBoxes(boxes: readonly WordBox[]): WordBox[] {
+  return boxes
+    .map(({ text, x, y, width, height }) => ({ text: normalizeText(text), x, y, width, height }))
+    .filter(
+      ({ text, x, y, width, height }) =>
+        text !== '' && Number.isFinite(x + y + width + height) && width > 0 && height > 0,
+    );
 }
 
 function selectElongatedBoxes(boxes: readonly WordBox[]): readonly WordBox[] {
@@ -107,15 +115,12 @@ function correctPerspective(words: readonly Word[]): RectifiedPage[] {
   });
   return fitLineFamilies([rowPoints], radius)
     .filter(({ support }) => support >= MIN_ROW_SUPPORT)
-    .slice(0, MAX_ROW_HYPOTHESES)
+    .slice(0, Math.min(MAX_ROW_HYPOTHESES, Math.ceil(MAX_TOTAL_HYPOTHESIS_WORDS / words.length)))
     .map((rows) => ({ words: words.map((word) => projectWord(word, rows)), support: rows.support }));
 }
 
 /** Boxes show neither which way up the text is nor always a unique tilt, so there are several hypotheses. */
-export function rectifyWords(wordBoxes: readonly WordBox[]): RectifiedPage[] {
-  const boxes = wordBoxes
-    .map(({ text, x, y, width, height }) => ({ text: normalizeText(text), x, y, width, height }))
-    .filter(isUsable);
+export function rectifyWords(boxes: readonly WordBox[]): RectifiedPage[] {
   const isSideways = getShare(selectElongatedBoxes(boxes), ({ width, height }) => height > width) > 0.5;
   return correctPerspective(normalizeWords(boxes, isSideways)).flatMap((page) => [
     page,

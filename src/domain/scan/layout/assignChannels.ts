@@ -12,10 +12,25 @@ import type { ChannelItem, LabelItem, Page } from './page';
 import { createBlockingDoubt, createDoubt, type ChannelMatch } from './reading';
 
 const MIN_NAMED_ROW_SHARE = 0.6;
+const MIN_NAMES_PER_CHANNEL = 1.5;
 const MAX_COMPOUND_NAME_GAP = 2;
 
 function findUnanimousHeader(headers: readonly ChannelItem[]): ChannelItem | undefined {
   return new Set(headers.map(({ token }) => token.channel)).size === 1 ? headers[0] : undefined;
+}
+
+/** Repeated names show the same as a majority of named rows, even when many names were not read. */
+function hasNameOnEachRow(
+  panels: readonly Panel[],
+  rowChannels: ReadonlyMap<LabelItem, ChannelItem>,
+): boolean {
+  const labels = panels.flatMap((panel) => panel.labels);
+  const names = Array.from(new Set(rowChannels.values()));
+  const channelCount = new Set(names.map(({ token }) => token.channel)).size;
+  return (
+    getShare(labels, (label) => rowChannels.has(label)) > MIN_NAMED_ROW_SHARE ||
+    names.length > MIN_NAMES_PER_CHANNEL * channelCount
+  );
 }
 
 /** On a page that names the channel on each row, a row that lost its name follows its panel's other rows. */
@@ -67,8 +82,7 @@ export function assignChannels(
   rowChannels: ReadonlyMap<LabelItem, ChannelItem>,
   rowPitch: number,
 ): Map<LabelItem, ChannelMatch> {
-  const labels = panels.flatMap((panel) => panel.labels);
-  const namesEachRow = getShare(labels, (label) => rowChannels.has(label)) > MIN_NAMED_ROW_SHARE;
+  const namesEachRow = hasNameOnEachRow(panels, rowChannels);
   const panelMatches = namesEachRow
     ? matchPanelsByRows(panels, rowChannels)
     : matchPanelsByHeaders(page, panels, rowPitch);

@@ -13,7 +13,7 @@ import {
   type NumberItem,
   type Page,
 } from './page';
-import { canBeValueOf, isReference, type Cell } from './reading';
+import { canBeValueOf, createBlockingDoubt, isReference, type Cell } from './reading';
 
 /** A number with the label over it. */
 export interface ColumnEntry {
@@ -35,6 +35,7 @@ interface Candidate extends Extent {
 }
 
 const MAX_LABEL_TO_VALUE_DISTANCE = 4;
+const MAX_SECTION_ROWS = 5.5;
 const MAX_QUALIFIER_GAP = 1.5;
 // A number this much nearer the label under it than the label over it may belong to the lower one.
 const MIN_DISTANCE_RATIO = 0.6;
@@ -59,22 +60,32 @@ function createCandidate(page: Page, number: NumberItem): Candidate {
 /** The channel names listed directly under `label`, up to the first repeat, when it heads a section. */
 function findSectionChannels(page: Page, label: LabelItem, bottom: number): ChannelItem[] {
   const names = sliceBand(page.channels, label.y + ROW_TOLERANCE, bottom - ROW_TOLERANCE);
+  const rowPitch = Math.min(...names.map(({ y }, index) => y - (names[index - 1] ?? label).y));
+  const maxDistance = MAX_SECTION_ROWS * rowPitch;
   const section = takeWhile(
     names,
-    (name) => names.find(({ token }) => token.channel === name.token.channel) === name,
+    (name) =>
+      names.find(({ token }) => token.channel === name.token.channel) === name &&
+      name.y - label.y < maxDistance,
   );
   return section.length > 1 && section.every((name) => getHorizontalGap(name, label) < MAX_QUALIFIER_GAP)
     ? section
     : [];
 }
 
-function createEntries(heading: Heading, candidates: readonly Candidate[]): ColumnEntry[] {
+function createEntries(heading: Heading, candidates: readonly Candidate[], firstRowY: number): ColumnEntry[] {
   return candidates
     .filter(({ number }) => canBeValueOf(number, heading.label))
     .map(({ number, context, rowChannel }) => ({
       label: heading.label,
       rowChannel,
-      cell: { number, context: [...heading.units, ...context], doubts: [] },
+      cell: {
+        number,
+        context: [...heading.units, ...context],
+        // Without a channel name, a lower row may hold limits or an earlier result.
+        doubts:
+          rowChannel || number.y - firstRowY <= ROW_TOLERANCE ? [] : [createBlockingDoubt('weakAlignment')],
+      },
     }));
 }
 
@@ -91,7 +102,8 @@ export function collectColumnEntries(
     .filter((number) => !isReference(number) && !isAxisNumber(page, number))
     .map((number) => createCandidate(page, number))
     .filter(({ number, rowChannel }) => rowChannel !== undefined || isDirectlyBelow(number));
-  if (candidates.length === 0) return [];
+  const firstRowY = candidates[0]?.number.y;
+  if (firstRowY === undefined) return [];
 
   const headings = labels.map((label) => createHeading(page, label));
   const onlyHeading = headings.length === 1 ? headings[0] : undefined;
@@ -100,11 +112,12 @@ export function collectColumnEntries(
     return createEntries(
       onlyHeading,
       candidates.filter(({ rowChannel }) => rowChannel && sectionChannels.includes(rowChannel)),
+      firstRowY,
     );
   }
 
   const columns = groupColumns(candidates);
   return matchColumns(headings, columns).flatMap((heading, index) =>
-    heading ? createEntries(heading, columns[index]?.cells ?? []) : [],
+    heading ? createEntries(heading, columns[index]?.cells ?? [], firstRowY) : [],
   );
 }

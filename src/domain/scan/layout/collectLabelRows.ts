@@ -1,7 +1,6 @@
 import { getShare, takeWhile } from '../collections';
 import { getCenterX, getHorizontalGap, groupColumns, ROW_TOLERANCE, type Column } from '../geometry/extent';
-import type { Token } from '../text/token';
-import type { LabelGroup, LabelLayout } from './groupLabels';
+import { getParams, type LabelGroup, type LabelLayout } from './groupLabels';
 import { isAxisNumber } from './isAxisNumber';
 import {
   getRowNeighbors,
@@ -30,6 +29,7 @@ const MAX_ADJACENT_GAP = 1.5;
 const MAX_REFERENCE_SHARE = 0.3;
 const MAX_REFERENCE_SHARE_WITH_UNITS = 0.6;
 const MAX_UNIT_SHARE = 0.5;
+const BLOCK_MARGIN_ROWS = 1.5;
 const MAX_HEADING_DISTANCE = 4;
 
 /** Whether `number` is written directly after its label, as in a sentence, rather than in a column. */
@@ -42,20 +42,20 @@ export function followsLabel({ label, items }: LabelRow, number: NumberItem): bo
   );
 }
 
-/** A neighboring block ends the row even where its label on that row was not read. */
-function findRightLimit(label: LabelItem, { blocks, rowPitch }: LabelLayout): number {
-  const margin = 1.5 * rowPitch;
-  let rightLimit = Infinity;
-  for (const { left, top, bottom, labels } of blocks) {
-    const isLevel = label.y > top - margin && label.y < bottom + margin;
-    if (isLevel && left > label.right && labels.some(({ token }) => token.param))
-      rightLimit = Math.min(rightLimit, left);
-  }
-  return rightLimit;
+function isLevel(block: LabelGroup, y: number, rowPitch: number): boolean {
+  return y > block.top - BLOCK_MARGIN_ROWS * rowPitch && y < block.bottom + BLOCK_MARGIN_ROWS * rowPitch;
 }
 
-function createLabelRow(page: Page, label: LabelItem, layout: LabelLayout): LabelRow {
-  const rightLimit = findRightLimit(label, layout);
+/** A neighboring block ends the row even where its label on that row was not read. */
+function findRightLimit(label: LabelItem, blocksFromLeft: readonly LabelGroup[], rowPitch: number): number {
+  const nextBlock = blocksFromLeft.find(
+    (block) =>
+      block.left > label.right && isLevel(block, label.y, rowPitch) && getParams(block.labels).length > 0,
+  );
+  return nextBlock?.left ?? Infinity;
+}
+
+function createLabelRow(page: Page, label: LabelItem, rightLimit: number): LabelRow {
   const items = takeWhile(
     getRowNeighbors(page, label).after,
     (item) =>
@@ -83,21 +83,21 @@ function holdsResults({ cells }: Column<Item>): boolean {
 }
 
 function selectResultColumns(columns: readonly Column<Item>[], itemsAbove: readonly Item[]): Column<Item>[] {
-  const hasHeading = (column: Column<Item>, kind: Token['kind']) =>
-    itemsAbove.some((item) => item.token.kind === kind && getHorizontalGap(item, column) < 0);
-  const candidates = columns.filter(
-    (column) => holdsResults(column) && !hasHeading(column, 'referenceHeading'),
-  );
-  const titledColumns = candidates.filter((column) => hasHeading(column, 'resultHeading'));
-  // A heading over the limits shows that `Result` does not span several runs.
-  const isFullyTitled =
-    titledColumns.length > 0 && columns.some((column) => hasHeading(column, 'referenceHeading'));
-  return isFullyTitled ? titledColumns : candidates;
+  const hasReferenceHeading = (column: Column<Item>) =>
+    itemsAbove.some((item) => item.token.kind === 'referenceHeading' && getHorizontalGap(item, column) < 0);
+  const numberColumns = columns.filter(holdsResults);
+  // `Min` reads as the unit of time, so a column of lower limits is known by the `Max` column after it.
+  const holdsLowerLimits = (index: number) =>
+    index > 0 && numberColumns.slice(index + 1, index + 2).some(hasReferenceHeading);
+  return numberColumns.filter((column, index) => !hasReferenceHeading(column) && !holdsLowerLimits(index));
 }
 
 /** The rows of `block`, without the numbers in its columns of units and reference ranges. */
 export function collectLabelRows(page: Page, block: LabelGroup, layout: LabelLayout): LabelRow[] {
-  const rows = block.labels.map((label) => createLabelRow(page, label, layout));
+  const laterBlocks = layout.blocks.slice(layout.blocks.indexOf(block) + 1);
+  const rows = block.labels.map((label) =>
+    createLabelRow(page, label, findRightLimit(label, laterBlocks, layout.rowPitch)),
+  );
   const cells = rows.flatMap(({ items }) =>
     items.filter((item) => isNumber(item) || isReference(item) || item.token.kind === 'unit'),
   );

@@ -1,10 +1,8 @@
 import { findMinimum } from '../collections';
 import { getCenterX, getHorizontalGap, isSameRow, ROW_TOLERANCE, type Extent } from '../geometry/extent';
-import type { Panel } from './findPanels';
+import { MAX_INDENT, type Panel } from './findPanels';
 import { sliceBand, type ChannelItem, type Page } from './page';
 
-// A heading may start to the left of indented labels.
-const MAX_INDENT = 4;
 // In row pitches: how far above its first label a panel can have values whose labels were not read.
 const MAX_UNLABELED_ROWS = 3.5;
 // In row pitches: how much the distance from header to panel may vary on one page.

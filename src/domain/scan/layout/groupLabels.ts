@@ -1,5 +1,5 @@
 import { PARAMS, type Param } from '../../entities/channel';
-import { findMinimum, getQuantile, splitWhere } from '../collections';
+import { findMinimum, getQuantile, sortBy, splitWhere } from '../collections';
 import { getHorizontalGap, mergeExtents, ROW_TOLERANCE, type Extent } from '../geometry/extent';
 import { sliceBand, type LabelItem, type Page } from './page';
 
@@ -13,7 +13,7 @@ export interface LabelGroup extends Extent {
 export interface LabelLayout {
   /** The usual vertical distance between consecutive labels. */
   rowPitch: number;
-  /** Uninterrupted columns of labels, which may span several channels. */
+  /** Uninterrupted columns of labels, from left to right. One may span several channels. */
   blocks: LabelGroup[];
 }
 
@@ -53,7 +53,8 @@ export function groupLabels(page: Page): LabelLayout {
     column.push(label);
     columnsByLabel.set(label, column);
   }
-  return { rowPitch, blocks: Array.from(new Set(columnsByLabel.values()), createLabelGroup) };
+  const blocks = Array.from(new Set(columnsByLabel.values()), createLabelGroup);
+  return { rowPitch, blocks: sortBy(blocks, ({ left }) => left) };
 }
 
 export function getParams(labels: readonly LabelItem[]): Param[] {

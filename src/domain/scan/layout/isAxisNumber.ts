@@ -2,6 +2,7 @@ import { getHorizontalGap } from '../geometry/extent';
 import { sliceBand, type NumberItem, type Page } from './page';
 
 const AXIS_TICK_PATTERN = /^[2468]0$/;
+const INNERMOST_TICK = '20';
 const SEARCH_DISTANCE = 8;
 
 function isTickValue({ token }: NumberItem): boolean {
@@ -15,6 +16,10 @@ export function isAxisNumber(page: Page, number: NumberItem): boolean {
     (other) => getHorizontalGap(number, other) < 0,
   );
   const ticks = column.filter(isTickValue);
-  const hasScale = new Set(ticks.map(({ token }) => token.digits)).size > 1;
+  const values = ticks.map(({ token }) => token.digits);
+  // The axis is symmetric about 0, so only its innermost tick follows itself.
+  const hasScale =
+    values.includes(INNERMOST_TICK) &&
+    values.every((value, index) => value === INNERMOST_TICK || value !== values[index - 1]);
   return hasScale && ticks.length >= 3 && column.length - ticks.length <= ticks.length / 4;
 }

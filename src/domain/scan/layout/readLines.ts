@@ -1,14 +1,7 @@
 import { takeWhile } from '../collections';
 import { normalizeText, tokenizeText } from '../text/tokenizeText';
-import {
-  isChannel,
-  isLabel,
-  isNumber,
-  mergeSynonyms,
-  type ChannelItem,
-  type Item,
-  type LabelItem,
-} from './page';
+import { mergePhraseLabels } from './mergeLabels';
+import { isChannel, isLabel, isNumber, type ChannelItem, type Item, type LabelItem } from './page';
 import { canBeValueOf, createBlockingDoubt, createReadings, type Cell, type Reading } from './reading';
 
 // In text heights, the unit of every item's position.
@@ -17,7 +10,7 @@ const MAX_ITEMS_PER_LABEL = 12;
 
 /** The items of `line`, with `CT EXTEM 60` reordered to `EXTEM CT 60`. */
 function createLineItems(line: string): Item[] {
-  const items = mergeSynonyms(
+  const items = mergePhraseLabels(
     tokenizeText(normalizeText(line)).map(({ token, start, end }) => ({
       token,
       left: start * CHARACTER_WIDTH,

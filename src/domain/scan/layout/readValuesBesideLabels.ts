@@ -1,3 +1,4 @@
+import { getMedian } from '../collections';
 import { groupColumns, mergeExtents, type Extent } from '../geometry/extent';
 import { assignChannels } from './assignChannels';
 import { collectLabelRows, type LabelRow } from './collectLabelRows';
@@ -6,21 +7,22 @@ import { findPanels, type Panel } from './findPanels';
 import type { LabelLayout } from './groupLabels';
 import { matchColumns } from './matchColumns';
 import type { ChannelItem, LabelItem, Page } from './page';
-import { createReadings, isReference, type Cell, type Reading } from './reading';
+import { createBlockingDoubt, createReadings, isReference, type Reading } from './reading';
 import { doubtDistantValues, listsThresholds } from './reviewRowValues';
 import { createRowCell, selectRowValues, type RowValues } from './selectRowValues';
 
 // The assumed width of a panel whose values are all blank.
 const BLANK_ROW_WIDTH = 12;
 
-function getRowExtent(
-  { label, items, rightLimit }: LabelRow,
-  cells: readonly Cell[],
-  hasBlockValues: boolean,
-): Extent {
-  if (!hasBlockValues)
-    return { left: label.left, right: Math.min(rightLimit, label.right + BLANK_ROW_WIDTH) };
-  return mergeExtents([label, ...cells.map(({ number }) => number), ...items.filter(isReference)]);
+/** Where the block's rows usually end. One row may run into the next panel where a label was not read. */
+function estimateRightEdge(block: readonly RowValues[]): number {
+  const filledRows = block.filter(({ cells }) => cells.length > 0);
+  if (filledRows.length === 0) {
+    return getMedian(block.map(({ row }) => Math.min(row.rightLimit, row.label.right + BLANK_ROW_WIDTH)));
+  }
+  const getRightEdge = ({ row, cells }: RowValues) =>
+    mergeExtents([...cells.map(({ number }) => number), ...row.items.filter(isReference).slice(0, 1)]).right;
+  return getMedian(filledRows.map(getRightEdge));
 }
 
 /** The channel names over the rows of `panel`, if there are several: its columns are then channels. */
@@ -42,6 +44,11 @@ function findColumnHeaders(
 function readChannelColumns(rows: readonly LabelRow[], headers: readonly ChannelItem[]): Reading[] {
   const columns = groupColumns(rows.flatMap(({ numbers }) => numbers));
   const columnHeaders = matchColumns(headers, columns);
+  // A full unnamed column beside every named one is a second run of the same channel.
+  const unnamedColumnCount = columns.filter(
+    ({ cells }, index) => !columnHeaders[index] && cells.length > rows.length / 2,
+  ).length;
+  const doubts = unnamedColumnCount >= headers.length ? [createBlockingDoubt('conflictingValues')] : [];
   return headers.flatMap((header) => {
     const numbers = new Set(
       columns.flatMap(({ cells }, index) => (columnHeaders[index] === header ? cells : [])),
@@ -50,7 +57,7 @@ function readChannelColumns(rows: readonly LabelRow[], headers: readonly Channel
       const cells = row.numbers
         .filter((number) => numbers.has(number))
         .map((number) => createRowCell(row, number));
-      return createReadings(row.label, { header, doubts: [] }, cells);
+      return createReadings(row.label, { header, doubts }, cells);
     });
   });
 }
@@ -68,9 +75,14 @@ export function readValuesBesideLabels(
 
   const entries = new Map<LabelItem, RowValues & { extent: Extent }>();
   for (const block of valuesByBlock) {
-    const hasBlockValues = block.some(({ cells }) => cells.length > 0);
-    for (const { row, cells } of block)
-      entries.set(row.label, { row, cells, extent: getRowExtent(row, cells, hasBlockValues) });
+    const right = estimateRightEdge(block);
+    for (const { row, cells } of block) {
+      entries.set(row.label, {
+        row,
+        cells,
+        extent: mergeExtents([row.label, { left: row.label.left, right }]),
+      });
+    }
   }
   const panels = findPanels(page, layout, (label) => entries.get(label)?.extent ?? label);
   const matches = assignChannels(page, panels, rowChannels, layout.rowPitch);

@@ -16,6 +16,9 @@ export function createBlockingDoubt(reason: ScanReason): Doubt {
   return { reason, isBlocking: true };
 }
 
+/** Numbers closer than this may be the digits of one number. */
+export const MAX_SPLIT_DIGIT_GAP = 0.7;
+
 /** A number that may be a label's value. */
 export interface Cell {
   number: NumberItem;

@@ -2,7 +2,7 @@ import { getShare } from '../collections';
 import { getHorizontalGap, groupColumns, type Column } from '../geometry/extent';
 import { followsLabel, type LabelRow } from './collectLabelRows';
 import type { NumberItem } from './page';
-import { createBlockingDoubt, createDoubt, type Cell } from './reading';
+import { createBlockingDoubt, createDoubt, MAX_SPLIT_DIGIT_GAP, type Cell } from './reading';
 
 export interface RowValues {
   row: LabelRow;
@@ -32,6 +32,15 @@ function findResultColumns(rows: readonly LabelRow[]): Column<NumberItem>[] {
   return columns.some(hasUnits) ? columns.filter(hasUnits) : columns;
 }
 
+/** Adjacent numbers are one value that was split, not the values of two runs. */
+function spansColumns([first, second]: readonly NumberItem[]): boolean {
+  return (
+    first !== undefined &&
+    second !== undefined &&
+    (first.token.unit !== null || getHorizontalGap(first, second) > MAX_SPLIT_DIGIT_GAP)
+  );
+}
+
 function isBlank({ items, numbers }: LabelRow): boolean {
   return items.some(({ token, left }) => token.kind === 'blank' && left < (numbers[0]?.left ?? Infinity));
 }
@@ -39,10 +48,12 @@ function isBlank({ items, numbers }: LabelRow): boolean {
 function selectNumbers(row: LabelRow, columns: readonly Column<NumberItem>[]): NumberItem[] {
   if (isBlank(row)) return [];
 
+  // A bare number just beside a column of values may be on the next panel's axis.
+  const getMaxGap = ({ token }: NumberItem) => (token.unit ? MAX_COLUMN_GAP : 0);
   return row.numbers.filter(
     (number) =>
       followsLabel(row, number) ||
-      columns.some((column) => getHorizontalGap(number, column) < MAX_COLUMN_GAP),
+      columns.some((column) => getHorizontalGap(number, column) < getMaxGap(number)),
   );
 }
 
@@ -54,7 +65,7 @@ export function selectRowValues(rows: readonly LabelRow[]): RowValues[] {
   const columns = findResultColumns(rows);
   const selections = rows.map((row) => ({ row, numbers: selectNumbers(row, columns) }));
   const filledSelections = selections.filter(({ numbers }) => numbers.length > 0);
-  const multiValueRowCount = filledSelections.filter(({ numbers }) => numbers.length > 1).length;
+  const multiValueRowCount = filledSelections.filter(({ numbers }) => spansColumns(numbers)).length;
   const showsSeveralRuns = multiValueRowCount >= MIN_MULTI_RUN_ROW_SHARE * filledSelections.length;
   return selections.map(({ row, numbers }) => {
     const cells = numbers.map((number) => createRowCell(row, number));

@@ -2,7 +2,7 @@ import type { Param } from '../../entities/channel';
 import { createRule, type LabelToken, type TokenRule } from './token';
 
 function createLabel(param: Param | null, isMisread = false): LabelToken {
-  return { kind: 'label', param, isMisread };
+  return { kind: 'label', param, isMisread, isSpelledOut: false };
 }
 
 function createAmplitudeLabel([, minutes]: RegExpExecArray): LabelToken {
@@ -20,21 +20,29 @@ const AMPLITUDE = `(?:(?:clot_)?amplitude?${CLOT}|${FIRMNESS})`;
 const LYSIS = '(?:clot_)?(?:lysis|lisis|lyse)';
 const AT = '(?:at|after|apres|a_los|tras|a|@)?';
 const MINUTES = "(?:min(?:ut[eo]s?)?\\.?|mn|')";
-const AFTER_CT = `(?:_(?:after|post|apres|tras|despues)_(?:del?|el|le)?_(?:ct|tc))?`;
+const AFTER_CT = `(?:_(?:after|post|apres|tras|despues)_(?:del|de|el|le)?_(?:ct|tc))?`;
+
+/** Tolerates the usual misreads of long words: a lost or confused `i` or `l`, and a single `t` for `tt`. */
+function createNameRule(source: string, token: LabelToken | typeof createAmplitudeLabel): TokenRule {
+  return createRule(source.replace(/[il]/g, '[il]?').replace(/tt/g, 'tt?'), (match) => ({
+    ...(typeof token === 'function' ? token(match) : token),
+    isSpelledOut: true,
+  }));
+}
 
 const SPELLED_OUT_RULES = [
-  createRule(`activated_clotting_time|${TIME}coagula[ct]ion_activ[a-z]*`, createLabel(null)),
-  createRule(`(?:clot_)?formation_time|${TIME}forma[ct]ion${CLOT}`, createLabel('cft')),
-  createRule(`(?:clot(?:ting)?|coagulation)_time|${TIME}coagula[ct]ion`, createLabel('ct')),
-  createRule(`${MAXIMUM}_${FIRMNESS}|${FIRMNESS}_${MAXIMUM}${CLOT}`, createLabel('mcf')),
-  createRule(`${MAXIMUM}_${LYSIS}|${LYSIS}_${MAXIMUM}${CLOT}`, createLabel('ml')),
-  createRule(`${AMPLITUDE}_[(,]?_${AT}_(\\d\\d?)_${MINUTES}${AFTER_CT}`, createAmplitudeLabel),
-  createRule(`${AMPLITUDE}_${AT}_(5|10|15|20|30)(?![\\d.,]|_mm)`, createAmplitudeLabel),
-  createRule(
+  createNameRule(`activated_clotting_time|${TIME}coagula[ct]ion_activ[a-z]*`, createLabel(null)),
+  createNameRule(`(?:clot_)?formation_time|${TIME}forma[ct]ion${CLOT}`, createLabel('cft')),
+  createNameRule(`(?:clotting|clot|coagulation)_time|${TIME}coagula[ct]ion`, createLabel('ct')),
+  createNameRule(`${MAXIMUM}_${FIRMNESS}|${FIRMNESS}_${MAXIMUM}${CLOT}`, createLabel('mcf')),
+  createNameRule(`${MAXIMUM}_${LYSIS}|${LYSIS}_${MAXIMUM}${CLOT}`, createLabel('ml')),
+  createNameRule(`${AMPLITUDE}_[(,]?_${AT}_(\\d\\d?)_${MINUTES}${AFTER_CT}`, createAmplitudeLabel),
+  createNameRule(`${AMPLITUDE}_${AT}_(5|10|15|20|30)(?![\\d.,]|_mm)`, createAmplitudeLabel),
+  createNameRule(
     `(?:${LYSIS}_index|indice_${OF}_${LYSIS}|${LYSIS}(?=_${AT}_\\d\\d_min))(?:_${AT}_[346][05]_${MINUTES}?${AFTER_CT})?`,
     createLabel(null),
   ),
-  createRule(`al(?:ph|f)a(?:[- ]?angle)?|(?:angle|angulo)(?:_al(?:ph|f)a)?`, createLabel(null)),
+  createNameRule(`al(?:ph|f)a(?:[- ]?angle)?|(?:angle|angulo)(?:_al(?:ph|f)a)?`, createLabel(null)),
 ];
 
 // A digit after A5 or A10 starts the value only in a joined word such as `A1045mm`.
@@ -47,9 +55,11 @@ const ABBREVIATION_RULES = [
   createRule('ct|tc', createLabel('ct')),
   createRule('(?:mcf|fmc)-t|mce|maxv(?:-t)?|auc|cfr|lot|act|α', createLabel(null)),
   createRule('mcf|fmc|mfc', createLabel('mcf')),
-  createRule('ml(?!_\\(?[346][05]_(?:min|\\)))|lm', createLabel('ml')),
+  // ML60 is the lysis at 60 minutes.
+  createRule('ml(?:30|45|60)(?!_%|[\\d.,])|ml_\\(?(?:30|45|60)_min', createLabel(null)),
+  createRule('ml|lm', createLabel('ml')),
   createRule(`c?a-?(5|10)${END_OF_DIGITS}`, createAmplitudeLabel),
-  createRule('(?:c?l[i1ly]|il)_[346][05o]|c?a-?(?:[2-6][05o]|[1li][5s])|ml', createLabel(null)),
+  createRule('(?:c?l[i1ly]|il)_[346][05o]|c?a-?(?:[2-6][05o]|[1li][5s])', createLabel(null)),
   createRule('A[Ss$]|a[Ss](?=:)', createLabel('a5', true), ''),
   createRule(`a[1lit|][0o]${END_OF_DIGITS}`, createLabel('a10', true)),
   createRule('a (5|10)(?=_[:(]|$)', ([, minutes]) => createLabel(minutes === '5' ? 'a5' : 'a10', true)),

@@ -14,6 +14,8 @@ export interface LabelToken {
   kind: 'label';
   param: Param | null;
   isMisread: boolean;
+  /** `Clotting time` as opposed to `CT`. */
+  isSpelledOut: boolean;
 }
 
 export interface NumberToken {
@@ -40,8 +42,7 @@ export interface PlainToken {
     | 'asterisk'
     // The heading of a column of reference limits.
     | 'referenceHeading'
-    // The heading of a column of results.
-    | 'resultHeading'
+
     // The name of something other than a parameter (`ST:`, `Patient:`); what follows is not a result.
     | 'caption'
     // Dates, flags and punctuation.

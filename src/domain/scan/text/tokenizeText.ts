@@ -38,6 +38,7 @@ function hasValidEnd(text: string, span: TokenSpan, previous: Token | undefined,
   const next = depth < MAX_JOINED_TOKENS ? matchToken(text, span.end, span.token, depth + 1) : null;
   if (!next) return false;
   if (isName(span) || isName(next)) return next.token.kind !== 'caption' || span.token.kind !== 'unit';
+  if (span.token.kind === 'number') return next.token.kind === 'unit';
   const followsValueOrChannel = previous?.kind === 'number' || previous?.kind === 'channel';
   return followsValueOrChannel && (span.token.kind === 'unit' || span.token.kind === 'ignored');
 }

@@ -42,7 +42,7 @@ export const NUMERIC_RULES: TokenRule[] = [
   createRule(`[[({]_${NUMBER}(?: ${NUMBER})?|${NUMBER}(?:_[\\])}]|_${DASH}+$)|^${DASH}+_${NUMBER}`, {
     kind: 'range',
   }),
-  createRule('(?=[\\d|$]*[oils|$])([\\doils|$]{1,3})(?=_(?:mm|%))', createCorrectedNumber),
+  createRule('(?=[\\d|$]*[oils|$])([\\doils|$]{1,3}(?=_(?:mm|%)))', createCorrectedNumber),
   createRule('(\\d+[oil|]+\\d+|\\d+o+(?=_s)|[$]\\d+)', createCorrectedNumber),
   // A damaged leading digit is often read as a quotation mark.
   createRule(`["“”‘’'](${NUMBER})`, ([, digits = '']) => createNumber(digits, { legibility: 'doubtful' })),
@@ -56,8 +56,8 @@ export const SYMBOL_RULES: TokenRule[] = [
   createRule('ref(?:eren[a-z]*)?|rango|range|norm(?:al|ale|e)s?|usuelles|limite?s?|lower|upper|max|target', {
     kind: 'referenceHeading',
   }),
-  createRule('result(?:ado|at)?s?', { kind: 'resultHeading' }),
-  createRule(`${FLAG}|high|low|alto|bajo|haut|bas|value|valor|valeur`, { kind: 'ignored' }),
+
+  createRule(`${FLAG}|high|low|alto|bajo|haut|bas|result(?:ado|at)?|value|valor|valeur`, { kind: 'ignored' }),
   createRule('[sr]t|[a-z]{2,}(?=:)', { kind: 'caption' }),
   createRule('-{5,}|[^a-z0-9]', { kind: 'ignored' }),
 ];
