@@ -6,7 +6,7 @@ export const ALGORITHM_STEPS: AlgorithmStep[] = [
   { id: 'bleeding', branch: { answer: 'no', rejoins: false } },
   { id: 'preconditions', branch: null },
   ...FINDING_CODES.map((id): AlgorithmStep => ({ id, branch: { answer: 'yes', rejoins: true } })),
-  { id: 'nothingFound', branch: { answer: 'yes', rejoins: false } },
+  { id: 'anyFinding', branch: { answer: 'no', rejoins: false } },
   { id: 'repeatTest', branch: null },
 ];
 

@@ -10,7 +10,7 @@ export interface StepBranch {
 }
 
 export type AlgorithmStep =
-  | { id: 'bleeding' | FindingCode | 'nothingFound'; branch: StepBranch }
+  | { id: 'bleeding' | FindingCode | 'anyFinding'; branch: StepBranch }
   | { id: 'preconditions' | 'repeatTest'; branch: null };
 
 export type StepId = AlgorithmStep['id'];

@@ -4,7 +4,7 @@ import { getPatternResult } from './getPatternResult';
 
 /** Returns `null` when the step asks no question, or one that `evaluation` cannot answer. */
 export function getStepAnswer(evaluation: Evaluation, id: StepId): Answer | null {
-  if (id === 'nothingFound') return evaluation.findings.length === 0 ? 'yes' : 'no';
+  if (id === 'anyFinding') return evaluation.findings.length > 0 ? 'yes' : 'no';
   if (!isPatternStep(id)) return null;
 
   const { status } = getPatternResult(evaluation, id);

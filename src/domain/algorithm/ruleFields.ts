@@ -9,21 +9,48 @@ import {
 import type { FindingCode } from '../entities/finding';
 import { getAmplitude } from '../interpretation/getAmplitude';
 
+/** `>` and `≤` compare the field with its high limit; `<` and `≥` with its low limit. */
+export interface RuleThreshold {
+  fieldKey: FieldKey;
+  operator: '<' | '≥' | '>' | '≤';
+}
+
 /** The field that the rules read as the amplitude of `channel`; A5 when it has none. */
-export function getAmplitudeField(channels: ChannelResult[], channel: Channel): FieldKey {
+function getAmplitudeField(channels: ChannelResult[], channel: Channel): FieldKey {
   return toFieldKey(channel, getAmplitude(getChannelResult(channels, channel))?.param ?? 'a5');
 }
 
-/** The entered fields that decide whether the pattern `code` is found, the triggering field first. */
+/** The reference limits in the rule of the pattern `code`, the triggering one first. */
+export function listRuleThresholds(channels: ChannelResult[], code: FindingCode): RuleThreshold[] {
+  switch (code) {
+    case 'HYPERFIBRINOLYSIS':
+      return [{ fieldKey: 'EXTEM.ml', operator: '>' }];
+    case 'HEPARIN_EFFECT':
+      return [
+        { fieldKey: 'INTEM.ct', operator: '>' },
+        { fieldKey: 'HEPTEM.ct', operator: '≤' },
+      ];
+    case 'FIBRINOGEN_DEFICIT':
+      return [{ fieldKey: getAmplitudeField(channels, 'FIBTEM'), operator: '<' }];
+    case 'PLATELET_DEFICIT':
+      return [
+        { fieldKey: getAmplitudeField(channels, 'EXTEM'), operator: '<' },
+        { fieldKey: getAmplitudeField(channels, 'FIBTEM'), operator: '≥' },
+      ];
+    case 'FACTOR_DEFICIT':
+      return [{ fieldKey: 'EXTEM.ct', operator: '>' }];
+    case 'HYPERCOAGULABLE':
+      return [
+        { fieldKey: 'EXTEM.mcf', operator: '>' },
+        { fieldKey: 'INTEM.mcf', operator: '>' },
+        { fieldKey: 'FIBTEM.mcf', operator: '>' },
+      ];
+  }
+}
+
+/** The fields of `listRuleThresholds` that have a value. */
 export function listRuleFields(channels: ChannelResult[], code: FindingCode): FieldKey[] {
-  const fibtemAmplitude = getAmplitudeField(channels, 'FIBTEM');
-  const fieldsByPattern: Record<FindingCode, FieldKey[]> = {
-    HYPERFIBRINOLYSIS: ['EXTEM.ml'],
-    HEPARIN_EFFECT: ['INTEM.ct', 'HEPTEM.ct'],
-    FIBRINOGEN_DEFICIT: [fibtemAmplitude],
-    PLATELET_DEFICIT: [getAmplitudeField(channels, 'EXTEM'), fibtemAmplitude],
-    FACTOR_DEFICIT: ['EXTEM.ct'],
-    HYPERCOAGULABLE: ['EXTEM.mcf', 'INTEM.mcf', 'FIBTEM.mcf'],
-  };
-  return fieldsByPattern[code].filter((fieldKey) => getFieldValue(channels, fieldKey) !== null);
+  return listRuleThresholds(channels, code)
+    .map(({ fieldKey }) => fieldKey)
+    .filter((fieldKey) => getFieldValue(channels, fieldKey) !== null);
 }

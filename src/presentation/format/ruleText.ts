@@ -1,4 +1,4 @@
-import { getAmplitudeField } from '../../domain/algorithm/ruleFields';
+import { listRuleThresholds, type RuleThreshold } from '../../domain/algorithm/ruleFields';
 import { AMPLITUDE_PARAMS, toFieldKey, type Channel, type FieldKey } from '../../domain/entities/channel';
 import type { FindingCode } from '../../domain/entities/finding';
 import { getFieldLimits, type Limits, type RangeSet } from '../../domain/entities/rangeSet';
@@ -30,6 +30,11 @@ export function preventLineBreaks(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
 
+/** Keeps each comparison operator on one line with the words on both sides of it. */
+function joinOperands(text: string): string {
+  return text.replace(/\s[<>≤≥]\s/g, preventLineBreaks);
+}
+
 function createLimitFormatter(rangeSet: RangeSet, { formatQuantity }: Localizer) {
   return function formatLimit(fieldKey: FieldKey, bound: keyof Limits, multiplier = 1): string {
     const limit = getFieldLimits(rangeSet, fieldKey)[bound];
@@ -43,8 +48,8 @@ function formatRuleValues(rangeSet: RangeSet, localizer: Localizer) {
   const formatLimit = createLimitFormatter(rangeSet, localizer);
 
   function formatAmplitude(channel: Channel, operator: '<' | '≥', multiplier = 1): string {
-    const [a5 = '', a10 = '', mcf = ''] = AMPLITUDE_PARAMS.map((param) =>
-      preventLineBreaks(`${operator} ${formatLimit(toFieldKey(channel, param), 'low', multiplier)}`),
+    const [a5 = '', a10 = '', mcf = ''] = AMPLITUDE_PARAMS.map(
+      (param) => `${operator} ${formatLimit(toFieldKey(channel, param), 'low', multiplier)}`,
     );
     return t('algorithm.rule.amplitude', { channel, a5, a10, mcf });
   }
@@ -81,11 +86,19 @@ export function describePatternRule(
   localizer: Localizer,
 ): PatternRuleText {
   const values = formatRuleValues(rangeSet, localizer);
-  return {
-    condition: localizer.t(`algorithm.rule.${code}.condition`, values),
-    marked: localizer.t(`algorithm.rule.${code}.marked`, values),
-    caution: localizer.t(`algorithm.rule.${code}.caution`, values),
-  };
+  const translate = (part: keyof PatternRuleText) =>
+    joinOperands(localizer.t(`algorithm.rule.${code}.${part}`, values));
+  return { condition: translate('condition'), marked: translate('marked'), caution: translate('caution') };
+}
+
+/** `> 79 s` */
+export function formatThreshold(
+  { fieldKey, operator }: RuleThreshold,
+  rangeSet: RangeSet,
+  localizer: Localizer,
+): string {
+  const bound = operator === '>' || operator === '≤' ? 'high' : 'low';
+  return preventLineBreaks(`${operator} ${createLimitFormatter(rangeSet, localizer)(fieldKey, bound)}`);
 }
 
 /** The condition of the pattern `code` for a flowchart node. It names only the amplitude that `source` has. */
@@ -94,24 +107,13 @@ export function formatShortCondition(
   source: MeasurementSource,
   localizer: Localizer,
 ): string {
-  const formatLimit = createLimitFormatter(source.rangeSet, localizer);
-  function formatComparison(fieldKey: FieldKey, operator: '<' | '≥' | '>'): string {
-    const limit = formatLimit(fieldKey, operator === '>' ? 'high' : 'low');
-    return preventLineBreaks(`${formatFieldName(fieldKey)} ${operator} ${limit}`);
-  }
-
-  const fibtemAmplitude = getAmplitudeField(source.channels, 'FIBTEM');
-  return localizer.t(`algorithm.rule.${code}.short`, {
-    highExtemMl: formatComparison('EXTEM.ml', '>'),
-    highIntemCt: formatComparison('INTEM.ct', '>'),
-    heptemCtLimit: preventLineBreaks(`≤ ${formatLimit('HEPTEM.ct', 'high')}`),
-    shortening: preventLineBreaks(`≥ ${localizer.formatQuantity(HEPARIN_SHORTENING_PERCENT, '%')}`),
-    lowFibtem: formatComparison(fibtemAmplitude, '<'),
-    normalFibtem: formatComparison(fibtemAmplitude, '≥'),
-    lowExtem: formatComparison(getAmplitudeField(source.channels, 'EXTEM'), '<'),
-    highExtemCt: formatComparison('EXTEM.ct', '>'),
-    extemMcfLimit: preventLineBreaks(`> ${formatLimit('EXTEM.mcf', 'high')}`),
-    intemMcfLimit: preventLineBreaks(`> ${formatLimit('INTEM.mcf', 'high')}`),
-    fibtemMcfLimit: preventLineBreaks(`> ${formatLimit('FIBTEM.mcf', 'high')}`),
-  });
+  const thresholds = listRuleThresholds(source.channels, code);
+  const limits = thresholds.map((threshold) => formatThreshold(threshold, source.rangeSet, localizer));
+  const [firstComparison = '', secondComparison = '', thirdComparison = ''] = thresholds.map(
+    ({ fieldKey }, index) => preventLineBreaks(`${formatFieldName(fieldKey)} ${limits[index]}`),
+  );
+  const [, secondLimit = ''] = limits;
+  const shortening = localizer.formatQuantity(HEPARIN_SHORTENING_PERCENT, '%');
+  const values = { firstComparison, secondComparison, thirdComparison, secondLimit, shortening };
+  return joinOperands(localizer.t(`algorithm.rule.${code}.short`, values));
 }

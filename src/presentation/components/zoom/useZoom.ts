@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   useCompetingGestures,
   useExclusiveGestures,
@@ -39,7 +39,7 @@ export interface Zoom {
   /** For a `GestureDetector` around the viewport. That view must not be transformed itself. */
   gesture: ComposedGesture;
   transform: SharedValue<ZoomTransform>;
-  /** The scale after the last pinch, or the target of the last animation. Constant during a gesture. */
+  /** The scale after the last gesture, or the target of the last animation. Constant during a gesture. */
   settledScale: SharedValue<number>;
   /** Animates to `scale` about the center of the viewport. */
   zoomTo: (scale: number) => void;
@@ -49,13 +49,18 @@ export interface Zoom {
 export function useZoom({ viewport, content = viewport, testID, onTap }: ZoomOptions): Zoom {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const settledScale = useSharedValue(MIN_ZOOM_SCALE);
-  const bounds = { viewport, content };
+  const bounds = useMemo(
+    () => ({
+      viewport: { width: viewport.width, height: viewport.height },
+      content: { width: content.width, height: content.height },
+    }),
+    [viewport.width, viewport.height, content.width, content.height],
+  );
 
   // An offset that was clamped to the previous size can be outside the new bounds.
   useEffect(() => {
-    transform.set(IDENTITY_TRANSFORM);
-    settledScale.set(MIN_ZOOM_SCALE);
-  }, [transform, settledScale, viewport.width, viewport.height, content.width, content.height]);
+    transform.set(translateBy(transform.get(), { x: 0, y: 0 }, bounds));
+  }, [transform, bounds]);
 
   function zoomTo(scale: number) {
     'worklet';
@@ -65,6 +70,12 @@ export function useZoom({ viewport, content = viewport, testID, onTap }: ZoomOpt
     transform.set(withTiming({ ...target }, { duration: ANIMATION_DURATION_MS }));
   }
 
+  /** A pan calls it too, because it stops an animation short of its target scale. */
+  function settleScale() {
+    'worklet';
+    settledScale.set(transform.get().scale);
+  }
+
   const pinch = usePinchGesture({
     testID: `${testID}-pinch`,
     onUpdate: ({ scaleChange, focalX, focalY }) => {
@@ -72,10 +83,7 @@ export function useZoom({ viewport, content = viewport, testID, onTap }: ZoomOpt
       const current = transform.get();
       transform.set(scaleAbout(current, current.scale * scaleChange, { x: focalX, y: focalY }, bounds));
     },
-    onDeactivate: () => {
-      'worklet';
-      settledScale.set(transform.get().scale);
-    },
+    onDeactivate: settleScale,
   });
   const pan = usePanGesture({
     testID: `${testID}-pan`,
@@ -85,6 +93,7 @@ export function useZoom({ viewport, content = viewport, testID, onTap }: ZoomOpt
       'worklet';
       transform.set(translateBy(transform.get(), { x: changeX, y: changeY }, bounds));
     },
+    onDeactivate: settleScale,
   });
   const doubleTap = useTapGesture({
     testID: `${testID}-double-tap`,

@@ -26,7 +26,7 @@ export const algorithm = {
     PLATELET_DEFICIT: 'Platelet deficit?',
     FACTOR_DEFICIT: 'Factor deficiency?',
     HYPERCOAGULABLE: 'Hypercoagulability?',
-    nothingFound: 'No pattern found?',
+    anyFinding: 'Any pattern found?',
     repeatTest: 'Repeat the test',
   },
   action: {
@@ -37,13 +37,13 @@ export const algorithm = {
     PLATELET_DEFICIT: 'Platelets',
     FACTOR_DEFICIT: 'PCC or plasma',
     HYPERCOAGULABLE: 'Review thrombosis risk',
-    nothingFound: 'Look for other causes',
+    anyFinding: 'Look for other causes',
   },
   repeatDelay: '10–15 min after treatment',
   precondition: {
     intro:
       'Clotting needs these conditions, and this test does not measure them. Correct them alongside any treatment.',
-    temperature: 'Temperature > %{limit} °C',
+    temperature: 'Temp. > %{limit} °C',
     ph: 'pH > %{limit}',
     calcium: 'Ionized Ca > %{limit} mmol/L',
     hemoglobin: 'Hb ≥ %{limit} g/dL',
@@ -66,6 +66,12 @@ export const algorithm = {
     probablyNeeded: 'Probably needed too',
     maskedByHeparin: 'Masked by heparin',
   },
+  caseNote: {
+    tranexamicAcidWithoutDelay: 'Never delay TXA',
+    heparinPartlyCorrected: 'Heparin may contribute',
+    heptemHighNotHeparin: 'Long HEPTEM CT',
+    flatFibtem: 'Flat FIBTEM',
+  },
   sheet: {
     thisTest: 'This test',
     condition: 'Found when',
@@ -80,14 +86,16 @@ export const algorithm = {
   rule: {
     amplitude: '%{channel} A5 %{a5} (without A5: A10 %{a10}; without either: MCF %{mcf})',
     HYPERFIBRINOLYSIS: {
-      short: '%{highExtemMl}',
+      short: '%{firstComparison}',
       condition: 'EXTEM ML > %{extemMl}.',
       marked:
         'APTEM ML ≤ %{aptemMl}, or APTEM MCF at least %{aptemGain} above EXTEM MCF, or EXTEM ML ≥ %{markedMl}.',
-      caution: 'Confirm with APTEM, without delaying treatment. A low early ML excludes nothing.',
+      caution:
+        'A low early ML excludes nothing. In trauma or obstetric bleeding, never wait for this test to give tranexamic acid.',
     },
     HEPARIN_EFFECT: {
-      short: '%{highIntemCt} and HEPTEM\u00a0CT shorter: %{heptemCtLimit} or by\u00a0%{shortening}',
+      short:
+        '%{firstComparison} and HEPTEM\u00a0CT shorter:\u00a0%{secondLimit}\u00a0or\u00a0by ≥ %{shortening}',
       condition:
         'INTEM CT > %{intemCt}, and HEPTEM CT is shorter: ≤ %{heptemCt}, or by at least %{shortening}.',
       marked: 'HEPTEM CT is at least %{shortening} shorter than INTEM CT.',
@@ -95,28 +103,27 @@ export const algorithm = {
         'With INTEM CT ÷ HEPTEM CT < %{protamineRatio}, repeat the test: no protamine on that result alone.',
     },
     FIBRINOGEN_DEFICIT: {
-      short: '%{lowFibtem}',
+      short: '%{firstComparison}',
       condition: '%{fibtemLow}.',
       marked: '%{fibtemVeryLow}, or %{extemVeryLow}.',
       caution: 'Outside obstetrics, published algorithms give fibrinogen only when EXTEM is low too.',
     },
     PLATELET_DEFICIT: {
-      short: '%{lowExtem} and\u00a0%{normalFibtem}',
+      short: '%{firstComparison} and\u00a0%{secondComparison}',
       condition: '%{extemLow}, and %{fibtemNotLow}.',
       marked: '%{extemVeryLow}.',
       caution:
         'With lysis and a firm clot in APTEM, treat the lysis first. A low FIBTEM can mask this pattern.',
     },
     FACTOR_DEFICIT: {
-      short: '%{highExtemCt}, not\u00a0masked\u00a0by\u00a0heparin',
+      short: '%{firstComparison}, not\u00a0masked\u00a0by\u00a0heparin',
       condition:
         'EXTEM CT > %{extemCt}, unless a heparin effect with INTEM CT ÷ HEPTEM CT ≥ %{protamineRatio} masks it.',
       marked: 'EXTEM CT ≥ %{markedCt}; with a fibrinogen deficiency, ≥ %{markedCtWithLowFibrinogen}.',
       caution: 'Low fibrinogen also prolongs CT: replace it first, then repeat the test.',
     },
     HYPERCOAGULABLE: {
-      short:
-        'MCF: EXTEM\u00a0%{extemMcfLimit}, INTEM\u00a0%{intemMcfLimit} or\u00a0FIBTEM\u00a0%{fibtemMcfLimit}',
+      short: '%{firstComparison}, %{secondComparison} or\u00a0%{thirdComparison}',
       condition: 'EXTEM MCF > %{extemMcf}, INTEM MCF > %{intemMcf} or FIBTEM MCF > %{fibtemMcf}.',
       marked: 'MCF is high in at least %{channelCount} of these channels.',
       caution: 'This pattern does not explain bleeding: keep looking for its cause.',

@@ -28,7 +28,7 @@ export const algorithm: typeof english = {
     PLATELET_DEFICIT: '¿Déficit plaquetario?',
     FACTOR_DEFICIT: '¿Déficit de factores?',
     HYPERCOAGULABLE: '¿Hipercoagulabilidad?',
-    nothingFound: '¿Ningún patrón?',
+    anyFinding: '¿Algún patrón?',
     repeatTest: 'Repetir la prueba',
   },
   action: {
@@ -38,14 +38,14 @@ export const algorithm: typeof english = {
     FIBRINOGEN_DEFICIT: 'Fibrinógeno',
     PLATELET_DEFICIT: 'Plaquetas',
     FACTOR_DEFICIT: 'CCP o plasma',
-    HYPERCOAGULABLE: 'Valorar el riesgo trombótico',
-    nothingFound: 'Buscar otras causas',
+    HYPERCOAGULABLE: 'Valorar riesgo trombótico',
+    anyFinding: 'Buscar otras causas',
   },
   repeatDelay: '10–15 min tras tratar',
   precondition: {
     intro:
       'La coagulación necesita estas condiciones y esta prueba no las mide. Corríjalas junto con cualquier tratamiento.',
-    temperature: 'Temperatura > %{limit} °C',
+    temperature: 'Temp. > %{limit} °C',
     ph: 'pH > %{limit}',
     calcium: 'Ca iónico > %{limit} mmol/L',
     hemoglobin: 'Hb ≥ %{limit} g/dL',
@@ -68,6 +68,12 @@ export const algorithm: typeof english = {
     probablyNeeded: 'Probablemente necesarias',
     maskedByHeparin: 'Enmascarado por heparina',
   },
+  caseNote: {
+    tranexamicAcidWithoutDelay: 'No retrasar el ATX',
+    heparinPartlyCorrected: 'La heparina puede contribuir',
+    heptemHighNotHeparin: 'HEPTEM CT largo',
+    flatFibtem: 'FIBTEM plano',
+  },
   sheet: {
     thisTest: 'Esta prueba',
     condition: 'Presente si',
@@ -83,14 +89,16 @@ export const algorithm: typeof english = {
   rule: {
     amplitude: '%{channel} A5 %{a5} (sin A5: A10 %{a10}; sin ninguna de las dos: MCF %{mcf})',
     HYPERFIBRINOLYSIS: {
-      short: '%{highExtemMl}',
+      short: '%{firstComparison}',
       condition: 'EXTEM ML > %{extemMl}.',
       marked:
         'APTEM ML ≤ %{aptemMl}, o APTEM MCF al menos %{aptemGain} por encima de EXTEM MCF, o EXTEM ML ≥ %{markedMl}.',
-      caution: 'Confirme con APTEM, sin retrasar el tratamiento. Una ML baja al principio no descarta nada.',
+      caution:
+        'Una ML baja al principio no descarta nada. En la hemorragia traumática u obstétrica, no espere nunca a esta prueba para administrar ácido tranexámico.',
     },
     HEPARIN_EFFECT: {
-      short: '%{highIntemCt} y HEPTEM\u00a0CT más corto: %{heptemCtLimit} o en\u00a0%{shortening}',
+      short:
+        '%{firstComparison} y HEPTEM\u00a0CT más\u00a0corto:\u00a0%{secondLimit}\u00a0o\u00a0en ≥ %{shortening}',
       condition:
         'INTEM CT > %{intemCt} y HEPTEM CT más corto: ≤ %{heptemCt}, o acortado al menos un %{shortening}.',
       marked: 'HEPTEM CT es al menos un %{shortening} más corto que INTEM CT.',
@@ -98,29 +106,28 @@ export const algorithm: typeof english = {
         'Con INTEM CT ÷ HEPTEM CT < %{protamineRatio}, repita la prueba: no administre protamina solo por ese resultado.',
     },
     FIBRINOGEN_DEFICIT: {
-      short: '%{lowFibtem}',
+      short: '%{firstComparison}',
       condition: '%{fibtemLow}.',
       marked: '%{fibtemVeryLow}, o %{extemVeryLow}.',
       caution:
         'Fuera de obstetricia, los algoritmos publicados solo indican fibrinógeno si EXTEM también es bajo.',
     },
     PLATELET_DEFICIT: {
-      short: '%{lowExtem} y\u00a0%{normalFibtem}',
+      short: '%{firstComparison} y\u00a0%{secondComparison}',
       condition: '%{extemLow} y %{fibtemNotLow}.',
       marked: '%{extemVeryLow}.',
       caution:
         'Con lisis y un coágulo firme en APTEM, trate primero la lisis. Un FIBTEM bajo puede enmascarar este patrón.',
     },
     FACTOR_DEFICIT: {
-      short: '%{highExtemCt}, no\u00a0enmascarado\u00a0por\u00a0heparina',
+      short: '%{firstComparison}, no\u00a0enmascarado\u00a0por\u00a0heparina',
       condition:
         'EXTEM CT > %{extemCt}, salvo que lo enmascare un efecto de heparina con INTEM CT ÷ HEPTEM CT ≥ %{protamineRatio}.',
       marked: 'EXTEM CT ≥ %{markedCt}; con déficit de fibrinógeno, ≥ %{markedCtWithLowFibrinogen}.',
       caution: 'Un fibrinógeno bajo también alarga el CT: repóngalo primero y repita la prueba.',
     },
     HYPERCOAGULABLE: {
-      short:
-        'MCF: EXTEM\u00a0%{extemMcfLimit}, INTEM\u00a0%{intemMcfLimit} o\u00a0FIBTEM\u00a0%{fibtemMcfLimit}',
+      short: '%{firstComparison}, %{secondComparison} o\u00a0%{thirdComparison}',
       condition: 'EXTEM MCF > %{extemMcf}, INTEM MCF > %{intemMcf} o FIBTEM MCF > %{fibtemMcf}.',
       marked: 'La MCF es alta en al menos %{channelCount} de estos canales.',
       caution: 'Este patrón no explica un sangrado: siga buscando su causa.',

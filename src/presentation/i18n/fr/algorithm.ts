@@ -28,7 +28,7 @@ export const algorithm: typeof english = {
     PLATELET_DEFICIT: 'Déficit plaquettaire ?',
     FACTOR_DEFICIT: 'Déficit en facteurs ?',
     HYPERCOAGULABLE: 'Hypercoagulabilité ?',
-    nothingFound: 'Aucun profil détecté ?',
+    anyFinding: 'Un profil détecté ?',
     repeatTest: 'Répéter le test',
   },
   action: {
@@ -39,13 +39,13 @@ export const algorithm: typeof english = {
     PLATELET_DEFICIT: 'Plaquettes',
     FACTOR_DEFICIT: 'CCP ou plasma',
     HYPERCOAGULABLE: 'Évaluer le risque thrombotique',
-    nothingFound: 'Chercher une autre cause',
+    anyFinding: 'Chercher une autre cause',
   },
   repeatDelay: '10–15 min après traitement',
   precondition: {
     intro:
       'La coagulation exige ces conditions, que ce test ne mesure pas. Corrigez-les en parallèle de tout traitement.',
-    temperature: 'Température > %{limit} °C',
+    temperature: 'Temp. > %{limit} °C',
     ph: 'pH > %{limit}',
     calcium: 'Ca ionisé > %{limit} mmol/L',
     hemoglobin: 'Hb ≥ %{limit} g/dL',
@@ -68,6 +68,12 @@ export const algorithm: typeof english = {
     probablyNeeded: 'Probablement nécessaires',
     maskedByHeparin: 'Masqué par l’héparine',
   },
+  caseNote: {
+    tranexamicAcidWithoutDelay: 'Ne pas retarder l’ATX',
+    heparinPartlyCorrected: 'L’héparine peut contribuer',
+    heptemHighNotHeparin: 'HEPTEM CT long',
+    flatFibtem: 'FIBTEM plat',
+  },
   sheet: {
     thisTest: 'Ce test',
     condition: 'Présent si',
@@ -82,14 +88,16 @@ export const algorithm: typeof english = {
   rule: {
     amplitude: '%{channel} A5 %{a5} (sans A5 : A10 %{a10} ; sans les deux : MCF %{mcf})',
     HYPERFIBRINOLYSIS: {
-      short: '%{highExtemMl}',
+      short: '%{firstComparison}',
       condition: 'EXTEM ML > %{extemMl}.',
       marked:
         'APTEM ML ≤ %{aptemMl}, ou APTEM MCF supérieure d’au moins %{aptemGain} à EXTEM MCF, ou EXTEM ML ≥ %{markedMl}.',
-      caution: 'Confirmez par un APTEM, sans retarder le traitement. Une ML basse au début n’exclut rien.',
+      caution:
+        'Une ML basse au début n’exclut rien. Dans une hémorragie traumatique ou obstétricale, n’attendez jamais ce test pour donner l’acide tranexamique.',
     },
     HEPARIN_EFFECT: {
-      short: '%{highIntemCt} et HEPTEM\u00a0CT plus court : %{heptemCtLimit} ou de\u00a0%{shortening}',
+      short:
+        '%{firstComparison} et HEPTEM\u00a0CT plus\u00a0court :\u00a0%{secondLimit}\u00a0ou\u00a0de ≥ %{shortening}',
       condition:
         'INTEM CT > %{intemCt} et HEPTEM CT plus court : ≤ %{heptemCt}, ou raccourci d’au moins %{shortening}.',
       marked: 'HEPTEM CT est plus court qu’INTEM CT d’au moins %{shortening}.',
@@ -97,29 +105,28 @@ export const algorithm: typeof english = {
         'Si INTEM CT ÷ HEPTEM CT < %{protamineRatio}, répétez le test : pas de protamine sur ce seul résultat.',
     },
     FIBRINOGEN_DEFICIT: {
-      short: '%{lowFibtem}',
+      short: '%{firstComparison}',
       condition: '%{fibtemLow}.',
       marked: '%{fibtemVeryLow}, ou %{extemVeryLow}.',
       caution:
         'Hors obstétrique, les algorithmes publiés ne donnent du fibrinogène que si l’EXTEM est bas aussi.',
     },
     PLATELET_DEFICIT: {
-      short: '%{lowExtem} et\u00a0%{normalFibtem}',
+      short: '%{firstComparison} et\u00a0%{secondComparison}',
       condition: '%{extemLow} et %{fibtemNotLow}.',
       marked: '%{extemVeryLow}.',
       caution:
         'En cas de lyse avec un caillot ferme dans l’APTEM, traitez d’abord la lyse. Un FIBTEM bas peut masquer ce profil.',
     },
     FACTOR_DEFICIT: {
-      short: '%{highExtemCt}, non\u00a0masqué\u00a0par\u00a0l’héparine',
+      short: '%{firstComparison}, non\u00a0masqué\u00a0par\u00a0l’héparine',
       condition:
         'EXTEM CT > %{extemCt}, sauf s’il est masqué par un effet de l’héparine avec INTEM CT ÷ HEPTEM CT ≥ %{protamineRatio}.',
       marked: 'EXTEM CT ≥ %{markedCt} ; avec un déficit en fibrinogène, ≥ %{markedCtWithLowFibrinogen}.',
       caution: 'Un fibrinogène bas allonge aussi le CT : corrigez-le d’abord, puis répétez le test.',
     },
     HYPERCOAGULABLE: {
-      short:
-        'MCF : EXTEM\u00a0%{extemMcfLimit}, INTEM\u00a0%{intemMcfLimit} ou\u00a0FIBTEM\u00a0%{fibtemMcfLimit}',
+      short: '%{firstComparison}, %{secondComparison} ou\u00a0%{thirdComparison}',
       condition: 'EXTEM MCF > %{extemMcf}, INTEM MCF > %{intemMcf} ou FIBTEM MCF > %{fibtemMcf}.',
       marked: 'La MCF est élevée dans au moins %{channelCount} de ces canaux.',
       caution: 'Ce profil n’explique pas un saignement : continuez d’en chercher la cause.',

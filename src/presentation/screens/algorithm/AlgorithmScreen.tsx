@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../design-system';
 import { formatRangeSetName } from '../../format/caseText';
 import { useLocalizer } from '../../i18n/useLocalizer';
@@ -9,10 +10,14 @@ import { AlgorithmView } from './AlgorithmView';
 import { useViewMode } from './useViewMode';
 import { ViewModeButton } from './ViewModeButton';
 
+/** Under this window width, the icon would push the header's buttons to a second row and shrink the chart. */
+const RANGE_ICON_MIN_WIDTH = 360;
+
 export function AlgorithmScreen() {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const rangeSet = useAppSelector(selectActiveRangeSet);
+  const { width } = useWindowDimensions();
   const [mode, setMode] = useViewMode();
 
   const actions = (
@@ -20,7 +25,7 @@ export function AlgorithmScreen() {
       <Button
         variant="raised"
         size="compact"
-        icon="options-outline"
+        icon={width >= RANGE_ICON_MIN_WIDTH ? 'options-outline' : undefined}
         label={formatRangeSetName(rangeSet, localizer)}
         onPress={() => navigation.navigate('RangeSets')}
       />

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { Row, SPACE } from '../../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../../design-system';
 import { PATTERN_STATUSES } from '../../../domain/algorithm/getPatternResult';
 import type { StepContent } from './describeSteps';
 import { StatusLabel } from './StatusLabel';
@@ -8,14 +8,21 @@ import { StatusLabel } from './StatusLabel';
 export function PathLegend({ steps }: { steps: StepContent[] }) {
   const statuses = PATTERN_STATUSES.filter((status) => steps.some(({ result }) => result?.status === status));
   return (
-    <Row aria-hidden wrap gap="md" testID="path-legend" style={styles.legend}>
+    <View aria-hidden testID="path-legend" style={styles.legend}>
       {statuses.map((status) => (
         <StatusLabel key={status} status={status} variant="caption" />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.xs,
+  },
 });

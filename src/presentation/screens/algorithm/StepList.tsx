@@ -19,7 +19,7 @@ import { StatusLabel } from './StatusLabel';
 
 function StepSummary({ step }: { step: StepContent }) {
   const branchText = formatBranch(step, useLocalizer());
-  const { title, details, result } = step;
+  const { title, details, branch, result } = step;
   return (
     <Column fill gap="xxs">
       <AppText variant="bodyStrong">{title}</AppText>
@@ -29,7 +29,10 @@ function StepSummary({ step }: { step: StepContent }) {
         </AppText>
       ))}
       {branchText && (
-        <AppText variant="detailStrong" color={result && result.answer !== 'yes' ? 'secondary' : 'accent'}>
+        <AppText
+          variant="detailStrong"
+          color={result && result.answer !== branch?.answer ? 'secondary' : 'accent'}
+        >
           {branchText}
         </AppText>
       )}

@@ -13,7 +13,7 @@ import type { EvaluatedCase } from '../../components/evaluation/EvaluatedCase';
 import { joinDetails } from '../../format/caseText';
 import { formatShortCondition, preventLineBreaks } from '../../format/ruleText';
 import type { Localizer } from '../../i18n/createLocalizer';
-import { listCaseNotes } from './listCaseNotes';
+import { listResultNotes } from './listResultNotes';
 
 /** What the algorithm is shown for: a range set alone, or a case with its own range set. */
 export interface AlgorithmSubject {
@@ -48,7 +48,7 @@ export function listPreconditions({ t, formatNumber }: Localizer): string[] {
 
 function listDetails(id: StepId, source: MeasurementSource, localizer: Localizer): string[] {
   if (isPatternStep(id)) return [formatShortCondition(id, source, localizer)];
-  if (id === 'preconditions') return [listPreconditions(localizer).map(preventLineBreaks).join(', ')];
+  if (id === 'preconditions') return [joinDetails(listPreconditions(localizer).map(preventLineBreaks))];
   if (id === 'repeatTest') return [localizer.t('algorithm.repeatDelay')];
   return [];
 }
@@ -61,7 +61,7 @@ function describeResult(
   return {
     answer: getStepAnswer(evaluatedCase, id),
     status: isPatternStep(id) ? getPatternResult(evaluatedCase, id).status : null,
-    notes: listCaseNotes(id, evaluatedCase, localizer),
+    notes: listResultNotes(id, evaluatedCase, localizer),
   };
 }
 

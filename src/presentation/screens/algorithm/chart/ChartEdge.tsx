@@ -5,26 +5,42 @@ import type { Edge, EdgeState } from './buildEdges';
 
 const LABEL_FONT_SIZE = 11;
 
-const EDGE_APPEARANCES: Record<EdgeState, { color: ColorName; width: number; opacity: number }> = {
-  plain: { color: 'secondary', width: 1.1, opacity: 0.85 },
-  taken: { color: 'accent', width: 2.2, opacity: 1 },
-  skipped: { color: 'secondary', width: 1, opacity: 0.35 },
+interface EdgeAppearance {
+  color: ColorName;
+  width: number;
+  opacity?: number;
+  dashArray?: number[];
+  labelFont: keyof typeof FONT_FAMILY;
+}
+
+const EDGE_APPEARANCES: Record<EdgeState, EdgeAppearance> = {
+  plain: { color: 'secondary', width: 1.1, labelFont: 'semibold' },
+  taken: { color: 'accent', width: 2.2, labelFont: 'semibold' },
+  skipped: { color: 'secondary', width: 1, opacity: 0.35, labelFont: 'regular' },
+  undecided: { color: 'accent', width: 2.2, dashArray: [2, 2], labelFont: 'regular' },
 };
 
 export function ChartEdge({ edge: { state, linePath, arrowPath, label } }: { edge: Edge }) {
   const { t } = useLocalizer();
   const colors = useColors();
-  const { color, width, opacity } = EDGE_APPEARANCES[state];
+  const { color, width, opacity, dashArray, labelFont } = EDGE_APPEARANCES[state];
   return (
     <>
-      <Path d={linePath} fill="none" stroke={colors[color]} strokeWidth={width} strokeOpacity={opacity} />
+      <Path
+        d={linePath}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={width}
+        strokeOpacity={opacity}
+        strokeDasharray={dashArray}
+      />
       {arrowPath && <Path d={arrowPath} fill={colors[color]} fillOpacity={opacity} />}
       {label && (
         <Text
           x={label.x}
           y={label.y}
           textAnchor={label.anchor}
-          fontFamily={state === 'skipped' ? FONT_FAMILY.regular : FONT_FAMILY.semibold}
+          fontFamily={FONT_FAMILY[labelFont]}
           fontSize={LABEL_FONT_SIZE}
           fill={colors.headerSecondary}
         >

@@ -5,12 +5,12 @@ import type { ChartLayout, ChartRow } from './layoutChart';
 
 const ARROW_LENGTH = 6;
 const ARROW_HALF_WIDTH = 3.5;
-const CORNER_RADIUS = 7;
-/** Where an action's edge meets the trunk, as a fraction of the gap under its row. */
-const JUNCTION_GAP_RATIO = 0.42;
+const CORNER_RADIUS = 6;
+/** How far under its row an action's edge runs back to the trunk, as a fraction of the gap. */
+const REJOIN_GAP_RATIO = 0.34;
 
-/** `plain` is an edge without a case, or one that the case cannot decide. */
-export type EdgeState = 'plain' | 'taken' | 'skipped';
+/** `plain` is an edge that no case decides. `undecided` leads on from a pattern that is not assessable. */
+export type EdgeState = 'plain' | 'taken' | 'skipped' | 'undecided';
 
 export interface Edge {
   state: EdgeState;
@@ -19,7 +19,7 @@ export interface Edge {
   label?: Point & { answer: Answer; anchor: 'middle' | 'end' };
 }
 
-const DIRECTIONS = { down: { x: 0, y: 1 }, right: { x: 1, y: 0 }, left: { x: -1, y: 0 } };
+const DIRECTIONS = { down: { x: 0, y: 1 }, right: { x: 1, y: 0 } };
 
 /** Continues `startPath` in a straight line to an arrowhead at `tip`. */
 function buildArrow(startPath: string, tip: Point, direction: Point) {
@@ -31,7 +31,8 @@ function buildArrow(startPath: string, tip: Point, direction: Point) {
   };
 }
 
-function getAnswerState({ result }: StepContent, answer: Answer): EdgeState {
+function getAnswerState({ result, branch }: StepContent, answer: Answer): EdgeState {
+  if (result?.status === 'notAssessable') return answer === branch?.answer ? 'skipped' : 'undecided';
   if (!result?.answer) return 'plain';
   return result.answer === answer ? 'taken' : 'skipped';
 }
@@ -60,15 +61,18 @@ function buildRowEdges(row: ChartRow, nextRow: ChartRow, { trunkX, rowGap }: Cha
   if (!rejoins)
     return [branchEdge, { ...trunkLabelEdge, ...buildArrow(trunkStart, trunkTip, DIRECTIONS.down) }];
 
-  const junction = { x: trunkX, y: centerY + row.height / 2 + rowGap * JUNCTION_GAP_RATIO };
-  const rejoinStart =
-    `M${action.x + action.width / 2} ${centerY + action.height / 2}V${junction.y - CORNER_RADIUS}` +
-    `q0 ${CORNER_RADIUS} ${-CORNER_RADIUS} ${CORNER_RADIUS}`;
+  const rejoinY = centerY + row.height / 2 + rowGap * REJOIN_GAP_RATIO;
+  const junctionY = rejoinY + CORNER_RADIUS;
+  const actionCenterX = action.x + action.width / 2;
+  const rejoinPath =
+    `M${actionCenterX} ${centerY + action.height / 2}V${rejoinY - CORNER_RADIUS}` +
+    `Q${actionCenterX} ${rejoinY} ${actionCenterX - CORNER_RADIUS} ${rejoinY}` +
+    `H${trunkX + CORNER_RADIUS}Q${trunkX} ${rejoinY} ${trunkX} ${junctionY}`;
   return [
     branchEdge,
-    { state: branchState, ...buildArrow(rejoinStart, junction, DIRECTIONS.left) },
-    { ...trunkLabelEdge, linePath: `${trunkStart}V${junction.y}` },
-    { state: pathState, ...buildArrow(`M${junction.x} ${junction.y}`, trunkTip, DIRECTIONS.down) },
+    { state: branchState, linePath: rejoinPath },
+    { ...trunkLabelEdge, linePath: `${trunkStart}V${junctionY}` },
+    { state: pathState, ...buildArrow(`M${trunkX} ${junctionY}`, trunkTip, DIRECTIONS.down) },
   ];
 }
 

@@ -11,11 +11,11 @@ const CONTROLS_HEIGHT = MIN_TOUCH_SIZE + SPACE.sm;
 // In chart units, which `scale` converts to points.
 const MIN_WIDTH = 350;
 const MAX_WIDTH = 640;
-const BRANCH_EDGE_LENGTH = 30;
-const MIN_ROW_GAP = 19;
+const BRANCH_EDGE_LENGTH = 32;
+const MIN_ROW_GAP = 21;
 const MAX_ROW_GAP = 44;
 
-const ACTION_WIDTH_RATIO = 0.35;
+const ACTION_WIDTH_RATIO = 0.34;
 const LAST_NODE_WIDTH_RATIO = 0.8;
 const MAX_SCALE = 1.5;
 const MIN_SCALE = 0.2;

@@ -1,4 +1,5 @@
 import { FONT_FAMILY } from '../../../../design-system';
+import { joinDetails } from '../../../format/caseText';
 import { wrapText } from './wrapText';
 
 const PADDING_X = 7;
@@ -50,6 +51,9 @@ export function layoutNode(title: string, details: string[], x: number, width: n
   }
 
   addParagraph(title, 'title');
-  details.forEach((detail) => addParagraph(detail, 'detail'));
+  const joinedDetails = joinDetails(details);
+  const fitsOneLine =
+    details.length > 1 && wrapText(joinedDetails, textWidth / TEXT_ROLES.detail.fontSize).length === 1;
+  for (const detail of fitsOneLine ? [joinedDetails] : details) addParagraph(detail, 'detail');
   return { x, width, height: top + PADDING_Y, lines };
 }

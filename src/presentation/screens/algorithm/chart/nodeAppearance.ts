@@ -51,10 +51,11 @@ export const STATUS_APPEARANCES: Record<PatternStatus, NodeAppearance> = {
 
 export function getMainAppearance({ id, result }: StepContent): NodeAppearance {
   if (id === 'bleeding' || id === 'repeatTest') return TERMINAL;
-  return result?.answer === 'yes' ? CONFIRMED_QUESTION : QUESTION;
+  return result?.status && result.answer === 'yes' ? CONFIRMED_QUESTION : QUESTION;
 }
 
-export function getActionAppearance({ id, result }: StepContent): NodeAppearance {
+export function getActionAppearance({ id, branch, result }: StepContent): NodeAppearance {
   if (result?.status) return STATUS_APPEARANCES[result.status];
-  return id === 'bleeding' || result?.answer === 'no' ? INACTIVE : ACTION;
+  const isSkipped = result !== null && result.answer !== branch?.answer;
+  return id === 'bleeding' || isSkipped ? INACTIVE : ACTION;
 }

@@ -1,14 +1,16 @@
-// SVG text neither wraps nor measures itself. These are upper bounds of the advance widths of Inter Regular and
-// SemiBold, in em.
+// SVG text neither wraps nor measures itself. These approximate the advance widths of Inter Regular and SemiBold,
+// in em; a node's padding absorbs the error.
 const CHARACTER_WIDTHS_EM: [characters: RegExp, widthEm: number][] = [
-  [/[\sijlíI’]/, 0.29],
-  [/[.,:;·]/, 0.33],
-  [/[tfr()/]/, 0.4],
-  [/[mwMW%]/, 1.02],
-  [/[a-zà-ÿEFL?¿]/, 0.62],
-  [/[\d<>≤≥BPRST]/, 0.67],
+  [/[\sijlíI’]/, 0.27],
+  [/[.,:;·]/, 0.3],
+  [/[tfr()/1°]/, 0.39],
+  [/[mwM]/, 0.89],
+  [/[W%]/, 1],
+  [/[a-zà-ÿEFL?¿]/, 0.595],
+  [/\d/, 0.63],
+  [/[<>≤≥BPRST]/, 0.655],
 ];
-const DEFAULT_WIDTH_EM = 0.77;
+const DEFAULT_WIDTH_EM = 0.73;
 
 // A layout tries several scales, and measures the same words at each.
 const widthEmByWord = new Map<string, number>();

@@ -1,5 +1,15 @@
-import { AppText, Badge, Column, createThemedStyles, RADIUS, Row, SPACE } from '../../../../design-system';
+import {
+  AppText,
+  Badge,
+  Column,
+  createThemedStyles,
+  Notice,
+  RADIUS,
+  Row,
+  SPACE,
+} from '../../../../design-system';
 import { getPatternResult } from '../../../../domain/algorithm/getPatternResult';
+import { listPatternCaseNotes } from '../../../../domain/algorithm/listPatternCaseNotes';
 import { listRuleFields } from '../../../../domain/algorithm/ruleFields';
 import type { FindingCode } from '../../../../domain/entities/finding';
 import type { EvaluatedCase } from '../../../components/evaluation/EvaluatedCase';
@@ -36,6 +46,9 @@ export function CaseResult({ code, evaluatedCase }: { code: FindingCode; evaluat
       {result.status === 'notAssessable' && (
         <AppText>{t(`clinical.reason.${result.pattern.reasonKey}`)}</AppText>
       )}
+      {listPatternCaseNotes(evaluatedCase, code).map((noteKey) => (
+        <Notice key={noteKey} tone="accent" message={t(`clinical.caseNote.${noteKey}`)} />
+      ))}
     </Column>
   );
 }

@@ -37,7 +37,7 @@ export function GeneralDetails({ id, evaluatedCase }: Props) {
           <BulletList variant="bodyStrong" items={listPreconditions(localizer)} />
         </>
       );
-    case 'nothingFound':
+    case 'anyFinding':
       return (
         <>
           {evaluatedCase?.findings.length === 0 && (

@@ -6,6 +6,7 @@ import { useLocalizer } from '../../../i18n/useLocalizer';
 import type { AlgorithmSubject } from '../describeSteps';
 import { CaseResult } from './CaseResult';
 import { SheetSection } from './SheetSection';
+import { ThresholdTiles } from './ThresholdTiles';
 
 interface Props extends AlgorithmSubject {
   code: FindingCode;
@@ -23,7 +24,8 @@ export function PatternDetails({ code, rangeSet, evaluatedCase, onOpenGuide }: P
       </Row>
       {evaluatedCase && <CaseResult code={code} evaluatedCase={evaluatedCase} />}
       <SheetSection title={t('algorithm.sheet.condition')}>
-        <AppText variant={evaluatedCase ? 'body' : 'bodyStrong'}>{rule.condition}</AppText>
+        <ThresholdTiles code={code} source={{ rangeSet, channels: evaluatedCase?.channels ?? [] }} />
+        <AppText>{rule.condition}</AppText>
       </SheetSection>
       <SheetSection title={t('algorithm.sheet.marked')}>
         <AppText>{rule.marked}</AppText>

@@ -3,7 +3,7 @@ import { AppText, Column } from '../../../../design-system';
 
 export function SheetSection({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <AppText role="heading" variant="overline" color="secondary">
         {title}
       </AppText>

@@ -1,5 +1,6 @@
 import { isPatternStep, type StepId } from '../../../domain/algorithm/algorithmStep';
 import { getPatternResult } from '../../../domain/algorithm/getPatternResult';
+import { listPatternCaseNotes } from '../../../domain/algorithm/listPatternCaseNotes';
 import { listRuleFields } from '../../../domain/algorithm/ruleFields';
 import type { FieldKey } from '../../../domain/entities/channel';
 import type { AdviceKey, Finding, FindingCode, ReasonKey } from '../../../domain/entities/finding';
@@ -44,20 +45,29 @@ function listPatternNotes(code: FindingCode, evaluatedCase: EvaluatedCase, local
   }
 
   const result = getPatternResult(evaluatedCase, code);
-  if (result.status === 'notFound') return formatFirstReading(listRuleFields(evaluatedCase.channels, code));
-  if (result.status === 'notAssessable') {
-    return [localizer.t(MASKING_NOTES[result.pattern.reasonKey] ?? 'algorithm.note.missingValue')];
+  if ('finding' in result) {
+    return [...formatFirstReading(result.finding.evidence), formatFindingNote(result.finding, localizer)];
   }
-  return [...formatFirstReading(result.finding.evidence), formatFindingNote(result.finding, localizer)];
+
+  const caseNotes = listPatternCaseNotes(evaluatedCase, code).map((noteKey) =>
+    localizer.t(`algorithm.caseNote.${noteKey}`),
+  );
+  if (result.status === 'notFound') {
+    return [...formatFirstReading(listRuleFields(evaluatedCase.channels, code)), ...caseNotes];
+  }
+  return [
+    localizer.t(MASKING_NOTES[result.pattern.reasonKey] ?? 'algorithm.note.missingValue'),
+    ...caseNotes,
+  ];
 }
 
 /** The short lines under a step's action: the case's deciding value, and what qualifies the action. */
-export function listCaseNotes(id: StepId, evaluatedCase: EvaluatedCase, localizer: Localizer): string[] {
+export function listResultNotes(id: StepId, evaluatedCase: EvaluatedCase, localizer: Localizer): string[] {
   if (isPatternStep(id)) return listPatternNotes(id, evaluatedCase, localizer);
 
   const { findings, otherOutOfRangeFields } = evaluatedCase;
   const hasUnexplainedValues = findings.length === 0 && otherOutOfRangeFields.length > 0;
-  return id === 'nothingFound' && hasUnexplainedValues
+  return id === 'anyFinding' && hasUnexplainedValues
     ? [localizer.t('clinical.outOfRangeCount', { count: otherOutOfRangeFields.length })]
     : [];
 }
