@@ -73,6 +73,13 @@ function upsertRecord(state: HistoryState, record: Interpretation): HistoryState
   return { ...state, entries: insertRecords(entries, [record]), changedIds, lastDeletedRecord };
 }
 
+function applyDeletion(state: HistoryState, record: Interpretation): HistoryState {
+  const { entries, changedIds } = removeRecord(state, record);
+  // The search field disappears with the last entry, and its query would hide the next saved test.
+  const query = entries.length > 0 ? state.query : '';
+  return { ...state, entries, changedIds, query, lastDeletedRecord: record };
+}
+
 /** Not a `createSlice` reducer: immer would traverse and freeze each of thousands of records. */
 export function historyReducer(state = initialState, action: UnknownAction): HistoryState {
   if (historyLoadStarted.match(action)) {
@@ -84,9 +91,7 @@ export function historyReducer(state = initialState, action: UnknownAction): His
   if (historyQueryChanged.match(action)) return { ...state, query: action.payload };
   if (deletionUndoExpired.match(action)) return { ...state, lastDeletedRecord: null };
   if (recordSaved.match(action)) return upsertRecord(state, action.payload);
-  if (recordDeleted.match(action)) {
-    return { ...removeRecord(state, action.payload), lastDeletedRecord: action.payload };
-  }
+  if (recordDeleted.match(action)) return applyDeletion(state, action.payload);
   if (allRecordsDeleted.match(action)) return { ...initialState, status: 'loaded', loadId: state.loadId + 1 };
   return state;
 }

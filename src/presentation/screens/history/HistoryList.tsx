@@ -34,7 +34,9 @@ export function HistoryList({ columnCount, columnStyle, onDelete }: Props) {
 
   const listRef = useRef<FlatList<HistoryRow>>(null);
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   // At most one row shows its Delete button.
   const openSwipeableRef = useRef<SwipeableMethods | null>(null);

@@ -61,6 +61,8 @@ export const SwipeableRecord = memo(function SwipeableRecord(props: Props) {
     navigation.navigate('SavedResults', { record });
   };
   const deleteRecord = () => {
+    // The keyboard would cover Undo.
+    Keyboard.dismiss();
     onSwipeOpen(null);
     onDelete(record);
   };

@@ -47,7 +47,7 @@ function ResetNotice({ summary, confirmationMessage, onConfirm }: ResetOffer) {
   };
   return (
     <>
-      <Notice tone="accent" icon="pencil" message={summary}>
+      <Notice tone="neutral" icon="pencil" message={summary}>
         <Button
           variant="raisedDestructive"
           size="compact"

@@ -2,7 +2,11 @@ import { DEFAULT_RANGE_SETS } from '../../../config/defaultRangeSets';
 import { FIELD_KEYS, splitFieldKey, type FieldKey } from '../../../domain/entities/channel';
 import { getFieldLimits, type Limits, type RangeSet } from '../../../domain/entities/rangeSet';
 import { parseFieldText } from '../../../domain/entry/parseFieldText';
-import { validateLimitTexts, type LimitErrorCode } from '../../../domain/protocol/validateLimitTexts';
+import {
+  validateLimitTexts,
+  type LimitErrorCode,
+  type LimitTexts,
+} from '../../../domain/protocol/validateLimitTexts';
 
 const BOUNDS = ['low', 'high'] as const;
 const TRIGGER_FIELD_KEYS: FieldKey[] = ['FIBTEM.a5', 'FIBTEM.a10'];
@@ -31,6 +35,18 @@ export interface LimitInput {
   isUnsaved: boolean;
 }
 
+/** Crossed limits are the high limit's error when only that one was typed. */
+function findErrorCodes(
+  fieldKey: FieldKey,
+  texts: LimitTexts,
+  isLowUnsaved: boolean,
+): Record<keyof Limits, LimitErrorCode | null> {
+  const { channel, param } = splitFieldKey(fieldKey);
+  const { lowError, highError } = validateLimitTexts(channel, param, texts);
+  if (lowError === 'lowAboveHigh' && !isLowUnsaved) return { low: null, high: lowError };
+  return { low: lowError, high: highError };
+}
+
 /** Every low and high limit of `rangeSet` with `typedTexts` over it, in `FIELD_KEYS` order. */
 export function buildLimitInputs(
   rangeSet: RangeSet,
@@ -38,16 +54,17 @@ export function buildLimitInputs(
   formatNumber: (value: number) => string,
 ): LimitInput[] {
   return FIELD_KEYS.flatMap((fieldKey, fieldIndex) => {
-    const { channel, param } = splitFieldKey(fieldKey);
+    const { param } = splitFieldKey(fieldKey);
     const getSavedText = (bound: keyof Limits) => {
       const limit = getFieldLimits(rangeSet, fieldKey)[bound];
       return limit === null ? '' : formatNumber(limit);
     };
     const getText = (bound: keyof Limits) => typedTexts[`${fieldKey}.${bound}`] ?? getSavedText(bound);
-    const validation = validateLimitTexts(channel, param, {
-      lowText: getText('low'),
-      highText: getText('high'),
-    });
+    const errorCodes = findErrorCodes(
+      fieldKey,
+      { lowText: getText('low'), highText: getText('high') },
+      getText('low') !== getSavedText('low'),
+    );
 
     return BOUNDS.map((bound, boundIndex): LimitInput => {
       const text = getText(bound);
@@ -62,7 +79,7 @@ export function buildLimitInputs(
         text,
         value: parsedText.value,
         bundledValue,
-        errorCode: validation[`${bound}Error`],
+        errorCode: errorCodes[bound],
         isEdited: parsedText.errorCode !== null || parsedText.value !== bundledValue,
         isUnsaved: text !== getSavedText(bound),
       };
