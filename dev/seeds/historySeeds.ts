@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRecordKey } from '../../src/adapters/storage/storageKeys';
+import { replaceLocalStorage } from './replaceLocalStorage';
 import { createSampleHistory } from './sampleHistory';
 import type { Seed } from './Seed';
 
@@ -10,6 +11,7 @@ export const HISTORY_SEEDS: Record<string, Seed> = {
   },
 
   async history5000({ interpretations }) {
+    replaceLocalStorage();
     for (const record of createSampleHistory(5000)) await interpretations.save(record);
   },
 

@@ -31,6 +31,14 @@ export const HISTORY_STATES: ScreenState[] = [
   { name: 'history-empty', open: (app) => app.openTab('History') },
   { name: 'history-list', query: 'seed=history', open: openList },
   { name: 'history-search', query: 'seed=history', open: (app) => searchLabel(app, 'rea ped') },
+  {
+    name: 'history-5000-records',
+    query: 'seed=history5000',
+    async open(app) {
+      await searchLabel(app, 'delivery 713');
+      await app.waitForText(app.t('history.matchCount', { count: 1 }));
+    },
+  },
   { name: 'history-no-match', query: 'seed=history', open: (app) => searchLabel(app, 'Ward 9') },
   { name: 'history-swiped-row', query: 'seed=history', open: swipeSecondRow },
   { name: 'history-undo', query: 'seed=history', open: deleteSecondRow },
