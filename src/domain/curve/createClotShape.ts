@@ -86,15 +86,16 @@ function createRise(parameters: ClotParameters, riseSeconds: number): (secondsAf
   return (secondsAfterCt) => spline(getProgress(secondsAfterCt));
 }
 
-/** Omits a CFT that the other points already imply: forcing CFT 290 s beside A5 20 mm would draw a shoulder. */
+/** Omits a CFT that A5 or A10 already implies: forcing CFT 290 s beside A5 20 mm would draw a shoulder. */
 function createSmoothestRise(
   parameters: ClotParameters,
   riseSeconds: number,
 ): (secondsAfterCt: number) => number {
-  const riseWithoutCft = createRise({ ...parameters, cft: null }, riseSeconds);
-  const { cft } = parameters;
-  if (cft === null || Math.abs(riseWithoutCft(cft) - CFT_AMPLITUDE_MM) < AMPLITUDE_TOLERANCE_MM)
-    return riseWithoutCft;
+  const { cft, a5, a10 } = parameters;
+  if (cft !== null && (a5 !== null || a10 !== null)) {
+    const riseWithoutCft = createRise({ ...parameters, cft: null }, riseSeconds);
+    if (Math.abs(riseWithoutCft(cft) - CFT_AMPLITUDE_MM) < AMPLITUDE_TOLERANCE_MM) return riseWithoutCft;
+  }
   return createRise(parameters, riseSeconds);
 }
 
