@@ -19,7 +19,12 @@ export function Disclosure({ icon, title, children }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card style={[styles.card, isExpanded && styles.expanded]}>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
+      <Touchable
+        aria-label={title}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}
+      >
         <IconTile icon={icon} />
         <Column fill>
           <AppText variant="bodyStrong">{title}</AppText>

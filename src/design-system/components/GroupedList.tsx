@@ -48,6 +48,7 @@ export function GroupedListItem({ title, onPress, detail, valueText, icon, tone,
   return (
     <Touchable
       role={isOption ? 'radio' : 'button'}
+      aria-label={[title, valueText, detail].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.item}

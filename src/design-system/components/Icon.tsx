@@ -10,7 +10,7 @@ interface Props {
   color?: ColorName;
 }
 
-/** Decorative: the control or text beside it carries the accessible name. */
+/** Decorative. A control that holds one needs an `aria-label`, or its name would include the glyph. */
 export function Icon({ name, size = 20, color = 'accent' }: Props) {
   const colors = useColors();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;

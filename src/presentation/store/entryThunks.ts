@@ -22,9 +22,11 @@ export function checkEntryAge(): AppThunk {
   };
 }
 
+/** A test dates from its last edit, so that restored values keep their own time. */
 export function interpretEntry(): AppThunk {
-  return (dispatch, _getState, services) => {
-    dispatch(entryInterpreted({ id: services.createId(), createdAt: new Date().toISOString() }));
+  return (dispatch, getState, services) => {
+    const createdAt = new Date(selectForm(getState()).lastEditedAtMs ?? Date.now()).toISOString();
+    dispatch(entryInterpreted({ id: services.createId(), createdAt }));
   };
 }
 

@@ -39,7 +39,7 @@ export function ComparisonDetails({ previousTest, currentTest }: Props) {
       </Column>
       {comparison.findingChanges.length === 0 && <AppText>{t('results.comparison.noFindings')}</AppText>}
       {comparison.findingChanges.map(({ code, status }) => (
-        <Row key={code} accessible wrap gap="xs" justify="space-between" testID={`change-${code}`}>
+        <Row key={code} wrap gap="xs" justify="space-between" testID={`change-${code}`}>
           <AppText variant="bodyStrong">{t(`clinical.findingShort.${code}`)}</AppText>
           <Badge {...STATUS_BADGES[status]} label={t(`results.comparison.status.${status}`)} />
         </Row>

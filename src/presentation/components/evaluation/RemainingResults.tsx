@@ -36,9 +36,9 @@ export function RemainingResults({ evaluatedCase, Section = Fragment }: Props) {
             {t('clinical.notAssessableTitle')}
           </AppText>
           {patternsWithoutData.map(({ code, reasonKey }) => (
-            <Row key={code} accessible align="flex-start" testID={`not-assessable-${code}`}>
+            <Row key={code} align="flex-start" testID={`not-assessable-${code}`}>
               <Icon name="help-circle-outline" size={18} color="secondary" />
-              <Column fill>
+              <Column fill accessible>
                 <AppText variant="detailStrong">{t(`clinical.finding.${code}`)}</AppText>
                 <AppText variant="detail" color="secondary">
                   {t(`clinical.reason.${reasonKey}`)}

@@ -37,7 +37,12 @@ export function KeypadToolbar({ action }: { action?: ReactNode }) {
           {field.name}
         </AppText>
         {action}
-        <Button variant="plain" size="compact" label={t('common.keypad.done')} onPress={Keyboard.dismiss} />
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('common.keypad.done')}
+          onPress={() => Keyboard.dismiss()}
+        />
       </Row>
     </KeyboardStickyView>
   );

@@ -16,6 +16,7 @@ export function RangeSetPicker() {
   const { t } = localizer;
   const dispatch = useAppDispatch();
   const rangeSet = useAppSelector(selectEntryRangeSet);
+  const rangeSetName = formatRangeSetName(rangeSet, localizer);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const openSheet = () => {
@@ -29,12 +30,17 @@ export function RangeSetPicker() {
 
   return (
     <Column>
-      <Touchable testID="range-set-button" onPress={openSheet} style={styles.button}>
+      <Touchable
+        aria-label={`${t('entry.ranges')} ${rangeSetName}`}
+        testID="range-set-button"
+        onPress={openSheet}
+        style={styles.button}
+      >
         <Icon name="options-outline" size={18} color="secondary" />
         <AppText variant="detail" color="secondary">
           {t('entry.ranges')}{' '}
           <AppText variant="detailStrong" color="accent">
-            {formatRangeSetName(rangeSet, localizer)}
+            {rangeSetName}
           </AppText>
         </AppText>
         <Icon name="chevron-down" size={14} />
