@@ -61,3 +61,9 @@ export async function interpretValues(textsByFieldKey) {
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
+
+/** Every stored record, newest first. */
+export async function readRecords({ repositories: { interpretations } }) {
+  const { records } = await interpretations.readBatch(await interpretations.listKeys());
+  return records;
+}
