@@ -1,3 +1,4 @@
+import { getCurveExtent, type CurveExtent } from '../domain/curve/curvePath';
 import type { ChannelResult, FieldKey } from '../domain/entities/channel';
 import type { FindingCode } from '../domain/entities/finding';
 import { CFT_AMPLITUDE_MM } from '../domain/interpretation/ruleConstants';
@@ -9,8 +10,8 @@ interface PatternExample {
   channels: ChannelResult[];
   /** The field that triggers the pattern, and the side of its range that it is on. */
   trigger: { fieldKey: FieldKey; status: 'low' | 'high' };
-  /** The fields to read beside the trigger. */
-  comparedFieldKeys: FieldKey[];
+  /** The field of the other channel to read beside the trigger. */
+  comparedFieldKey: FieldKey;
 }
 
 /** Each example gives its own pattern and no other with every default range set. */
@@ -18,34 +19,37 @@ export const PATTERN_EXAMPLES: Record<FindingCode, PatternExample> = {
   HYPERFIBRINOLYSIS: {
     channels: createExampleChannels({ EXTEM: [66, 110, 39, 48, 54, 92], APTEM: [64, 95, 43, 53, 61, 3] }),
     trigger: { fieldKey: 'EXTEM.ml', status: 'high' },
-    comparedFieldKeys: ['APTEM.ml'],
+    comparedFieldKey: 'APTEM.ml',
   },
   HEPARIN_EFFECT: {
     channels: createExampleChannels({ INTEM: [620, 105, 40, 50, 58, 3], HEPTEM: [180, 80, 43, 53, 60, 3] }),
     trigger: { fieldKey: 'INTEM.ct', status: 'high' },
-    comparedFieldKeys: ['HEPTEM.ct'],
+    comparedFieldKey: 'HEPTEM.ct',
   },
   FIBRINOGEN_DEFICIT: {
     channels: createExampleChannels({ EXTEM: [74, 200, 27, 36, 45, 4], FIBTEM: [72, null, 4, 5, 5, 0] }),
     trigger: { fieldKey: 'FIBTEM.a5', status: 'low' },
-    comparedFieldKeys: ['EXTEM.a5'],
+    comparedFieldKey: 'EXTEM.a5',
   },
   PLATELET_DEFICIT: {
     channels: createExampleChannels({ EXTEM: [66, 270, 21, 28, 35, 3], FIBTEM: [62, null, 14, 15, 17, 0] }),
     trigger: { fieldKey: 'EXTEM.a5', status: 'low' },
-    comparedFieldKeys: ['FIBTEM.a5'],
+    comparedFieldKey: 'FIBTEM.a5',
   },
   FACTOR_DEFICIT: {
     channels: createExampleChannels({ EXTEM: [220, 110, 40, 50, 59, 4], FIBTEM: [210, null, 14, 15, 17, 0] }),
     trigger: { fieldKey: 'EXTEM.ct', status: 'high' },
-    comparedFieldKeys: ['EXTEM.a5', 'FIBTEM.a5'],
+    comparedFieldKey: 'FIBTEM.a5',
   },
   HYPERCOAGULABLE: {
     channels: createExampleChannels({ EXTEM: [44, 38, 65, 74, 80, 2], FIBTEM: [42, 110, 31, 34, 38, 0] }),
     trigger: { fieldKey: 'EXTEM.mcf', status: 'high' },
-    comparedFieldKeys: ['FIBTEM.mcf'],
+    comparedFieldKey: 'FIBTEM.mcf',
   },
 };
+
+/** The axes of every pattern example, with room above the widest trace. */
+export const PATTERN_EXAMPLE_EXTENT: CurveExtent = { ...getCurveExtent([]), maxAmplitudeMm: 86 };
 
 /** One trace of each channel, inside every default range set. */
 export const IN_RANGE_CHANNELS = createExampleChannels({

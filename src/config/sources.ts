@@ -99,8 +99,8 @@ export const SOURCES = [
     citation: 'Theodoraki et al., Children 7:259',
     url: 'https://doi.org/10.3390/children7120259',
     figures: [
-      'EXTEM CT 38–78, CFT 49–148, A10 40–65, MCF 47–69',
-      'INTEM CT 134–270, CFT 50–142, A10 41–63, MCF 48–67',
+      'EXTEM CT 38–78, CFT 49–148, A10 40–65, MCF\u00a047–69',
+      'INTEM CT 134–270, CFT 50–142, A10 41–63, MCF\u00a048–67',
       'FIBTEM A10 9–25, MCF 10–26',
     ],
   },

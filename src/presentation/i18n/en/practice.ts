@@ -16,6 +16,7 @@ export const practice = {
     identified: 'Well spotted',
     missed: 'Missed',
     notFound: 'Does not apply',
+    masked: 'Possible, but masked',
     notAssessable: 'Not assessable',
   },
   evaluation: 'How the app reads it',

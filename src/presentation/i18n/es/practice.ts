@@ -18,6 +18,7 @@ export const practice: typeof english = {
     identified: 'Bien visto',
     missed: 'Omitido',
     notFound: 'No corresponde',
+    masked: 'Posible, pero enmascarado',
     notAssessable: 'No valorable',
   },
   evaluation: 'La lectura de la app',

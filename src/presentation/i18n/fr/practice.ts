@@ -14,7 +14,13 @@ export const practice: typeof english = {
   next: 'Cas suivant',
   finish: 'Tous les cas',
   verdict: { correct: 'Exact', partlyCorrect: 'En partie exact', incorrect: 'Pas cette fois' },
-  mark: { identified: 'Bien vu', missed: 'Manqué', notFound: 'Non retenu', notAssessable: 'Non évaluable' },
+  mark: {
+    identified: 'Bien vu',
+    missed: 'Manqué',
+    notFound: 'Non retenu',
+    masked: 'Possible, mais masqué',
+    notAssessable: 'Non évaluable',
+  },
   evaluation: 'La lecture de l’application',
   case: {
     hipRevision: {

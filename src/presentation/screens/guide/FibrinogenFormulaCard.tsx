@@ -1,3 +1,4 @@
+import { DEFAULT_FIBRINOGEN_TARGET_INCREASE_MM } from '../../../config/defaultSettings';
 import { AppText, Column, createThemedStyles, RADIUS, SPACE } from '../../../design-system';
 import { FIBTEM_A5_GOAL_MM, OBSTETRIC_FIBTEM_A5_GOAL_MM } from '../../../domain/dosing/doseRules';
 import { useLocalizer } from '../../i18n/useLocalizer';
@@ -30,6 +31,7 @@ export function FibrinogenFormulaCard({ fibrinogenDivisor }: { fibrinogenDivisor
       <AppText>
         {t('guide.fibrinogen.goal', {
           goal: formatQuantity(FIBTEM_A5_GOAL_MM, 'mm'),
+          initialRise: formatQuantity(DEFAULT_FIBRINOGEN_TARGET_INCREASE_MM, 'mm'),
           obstetricGoal: formatQuantity(OBSTETRIC_FIBTEM_A5_GOAL_MM, 'mm'),
         })}
       </AppText>

@@ -1,20 +1,8 @@
 import { useState } from 'react';
-import { PATTERN_EXAMPLES } from '../../../config/guideExamples';
-import {
-  AppText,
-  Card,
-  Column,
-  GroupedList,
-  GroupedListItem,
-  Icon,
-  OptionBar,
-  Row,
-} from '../../../design-system';
+import { AppText, Column, GroupedList, GroupedListItem, Icon, OptionBar, Row } from '../../../design-system';
 import { FINDING_CODES, type FindingCode } from '../../../domain/entities/finding';
 import { RANGE_SET_IDS, type RangeSet, type RangeSetId } from '../../../domain/entities/rangeSet';
 import { PROTAMINE_CT_RATIO } from '../../../domain/interpretation/ruleConstants';
-import { CurveGrid } from '../../components/curve/CurveGrid';
-import { ReadingChips } from '../../components/ReadingChips';
 import { formatRangeSetPhrase } from '../../format/caseText';
 import { describePatternRule } from '../../format/ruleText';
 import { useLocalizer } from '../../i18n/useLocalizer';
@@ -25,34 +13,16 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPreferences, selectRangeSet } from '../../store/settingsSlice';
 import { ArticleCard } from './ArticleCard';
 import { PatternAdviceCard } from './PatternAdviceCard';
+import { PatternExampleCard } from './PatternExampleCard';
 import { PATTERN_PITFALLS } from './patternPitfalls';
 
-interface PatternProps {
+interface RuleCardProps {
   code: FindingCode;
   rangeSet: RangeSet;
+  onSelectRangeSet: (id: RangeSetId) => void;
 }
 
-function ExampleCard({ code, rangeSet }: PatternProps) {
-  const { t } = useLocalizer();
-  const { channels, trigger, comparedFieldKeys } = PATTERN_EXAMPLES[code];
-  const source = { channels, rangeSet };
-  return (
-    <Card>
-      <AppText role="heading" variant="overline" color="secondary">
-        {t('guide.pattern.example')}
-      </AppText>
-      <CurveGrid source={source} />
-      <AppText variant="cardTitle">{t(`guide.pattern.appearance.${code}`)}</AppText>
-      <ReadingChips source={source} fieldKeys={[trigger.fieldKey, ...comparedFieldKeys]} />
-    </Card>
-  );
-}
-
-function RuleCard({
-  code,
-  rangeSet,
-  onSelectRangeSet,
-}: PatternProps & { onSelectRangeSet: (id: RangeSetId) => void }) {
+function RuleCard({ code, rangeSet, onSelectRangeSet }: RuleCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { condition, marked } = describePatternRule(code, rangeSet, localizer);
@@ -66,13 +36,13 @@ function RuleCard({
       />
       <Column accessible gap="xxs">
         <AppText variant="overline" color="warning">
-          {t('guide.pattern.foundWhen')}
+          {t('algorithm.sheet.condition')}
         </AppText>
         <AppText>{condition}</AppText>
       </Column>
       <Column accessible gap="xxs">
         <AppText variant="overline" color="critical">
-          {t('guide.pattern.markedWhen')}
+          {t('algorithm.sheet.marked')}
         </AppText>
         <AppText>{marked}</AppText>
       </Column>
@@ -122,7 +92,7 @@ export function PatternScreen({ route, navigation }: ScreenProps<'GuidePattern'>
       <TwoColumns
         first={
           <>
-            <ExampleCard code={code} rangeSet={rangeSet} />
+            <PatternExampleCard code={code} rangeSet={rangeSet} />
             <RuleCard code={code} rangeSet={rangeSet} onSelectRangeSet={setRangeSetId} />
           </>
         }

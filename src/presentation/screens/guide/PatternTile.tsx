@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { PATTERN_EXAMPLES } from '../../../config/guideExamples';
+import { PATTERN_EXAMPLE_EXTENT, PATTERN_EXAMPLES } from '../../../config/guideExamples';
 import { AppText, Card, Column, SPACE, Touchable } from '../../../design-system';
 import { getChannelResult, splitFieldKey } from '../../../domain/entities/channel';
 import type { FindingCode } from '../../../domain/entities/finding';
@@ -25,7 +25,12 @@ export function PatternTile({ code, onPress }: { code: FindingCode; onPress: () 
       style={styles.tile}
     >
       <Card style={styles.card}>
-        <CurveThumbnail result={getChannelResult(channels, channel)} limits={limits[channel]} height={52} />
+        <CurveThumbnail
+          result={getChannelResult(channels, channel)}
+          limits={limits[channel]}
+          extent={PATTERN_EXAMPLE_EXTENT}
+          height={56}
+        />
         <Column gap="xxs">
           <AppText variant="detailStrong">{name}</AppText>
           <AppText variant="caption" color={CHANNEL_COLORS[channel]}>

@@ -32,17 +32,17 @@ export function SourceCard({ source: { id, year, citation, url, figures, basis }
   const { t } = useLocalizer();
   return (
     <Card testID={`source-${id}`}>
-      <Row align="flex-start">
-        <Column fill gap="xxs">
-          <AppText role="heading" variant="cardTitle">
+      <Column gap="xxs">
+        <Row align="flex-start" justify="space-between">
+          <AppText role="heading" variant="cardTitle" style={{ flex: 1 }}>
             {t(`evidence.source.${id}.name`)}
           </AppText>
-          <AppText variant="detail" color="secondary">
-            {citation}
-          </AppText>
-        </Column>
-        <Badge tone="neutral" label={String(year)} />
-      </Row>
+          <Badge tone="neutral" label={String(year)} />
+        </Row>
+        <AppText variant="detail" color="secondary">
+          {citation}
+        </AppText>
+      </Column>
       <AppText>{t(`evidence.source.${id}.summary`)}</AppText>
       {figures && <BulletList variant="detail" items={[...figures]} />}
       {basis && (

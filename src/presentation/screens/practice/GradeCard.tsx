@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Badge,
@@ -17,6 +17,9 @@ import { PageScrollerContext, type ViewHandle } from '../../layout/PageScrollVie
 import { formatAnswerOption } from './formatAnswerOption';
 import type { Grade, OptionMark } from './gradeAnswer';
 
+/** Fits the longest word of a pattern's name at the default text size. With less room, the badge wraps. */
+const MIN_OPTION_WIDTH = 152;
+
 const APPEARANCES: Record<Grade['verdict'] | OptionMark, { tone: Tone; icon: IconName }> = {
   correct: { tone: 'positive', icon: 'checkmark-circle' },
   partlyCorrect: { tone: 'warning', icon: 'contrast' },
@@ -24,12 +27,14 @@ const APPEARANCES: Record<Grade['verdict'] | OptionMark, { tone: Tone; icon: Ico
   identified: { tone: 'positive', icon: 'checkmark' },
   missed: { tone: 'warning', icon: 'alert' },
   notFound: { tone: 'critical', icon: 'close' },
+  masked: { tone: 'neutral', icon: 'layers-outline' },
   notAssessable: { tone: 'neutral', icon: 'help' },
 };
 
 export function GradeCard({ grade: { verdict, marks }, explanation }: { grade: Grade; explanation: string }) {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const { fontScale } = useWindowDimensions();
   const scroller = useContext(PageScrollerContext);
   const viewRef = useRef<ViewHandle>(null);
   const verdictText = t(`practice.verdict.${verdict}`);
@@ -47,8 +52,10 @@ export function GradeCard({ grade: { verdict, marks }, explanation }: { grade: G
           </AppText>
         </Row>
         {marks.map(({ option, mark }) => (
-          <Row key={option} accessible wrap gap="xs" justify="space-between" testID={`mark-${option}`}>
-            <AppText variant="bodyStrong">{formatAnswerOption(option, localizer)}</AppText>
+          <Row key={option} accessible wrap gap="xs" testID={`mark-${option}`}>
+            <AppText variant="bodyStrong" style={{ flexGrow: 1, flexBasis: MIN_OPTION_WIDTH * fontScale }}>
+              {formatAnswerOption(option, localizer)}
+            </AppText>
             <Badge {...APPEARANCES[mark]} label={t(`practice.mark.${mark}`)} />
           </Row>
         ))}

@@ -1,4 +1,4 @@
-import { Button, Card, TitledGroup } from '../../../design-system';
+import { AppText, Button, Card, TitledGroup } from '../../../design-system';
 import { CaseNotices } from '../../components/evaluation/CaseNotices';
 import type { EvaluatedCase } from '../../components/evaluation/EvaluatedCase';
 import { FindingDetails } from '../../components/evaluation/FindingDetails';
@@ -16,6 +16,11 @@ export function PracticeEvaluation({ evaluatedCase }: { evaluatedCase: Evaluated
     <TitledGroup title={t('practice.evaluation')} caption={t('common.disclaimer.footer')}>
       <Card>
         <Headline evaluation={evaluatedCase} />
+        {evaluatedCase.findings.length > 0 && (
+          <AppText variant="detail" color="secondary">
+            {t('clinical.treatOnlyIfBleeding')}
+          </AppText>
+        )}
         <CaseNotices evaluatedCase={evaluatedCase} />
       </Card>
       {evaluatedCase.findings.map((finding) => (

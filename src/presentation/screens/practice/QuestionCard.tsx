@@ -34,10 +34,12 @@ export function QuestionCard({ selection, onToggle }: Props) {
       <Column gap="xs">
         {ANSWER_OPTIONS.map((option) => {
           const isSelected = selection.includes(option);
+          const label = formatAnswerOption(option, localizer);
           return (
             <Touchable
               key={option}
               role="checkbox"
+              aria-label={label}
               aria-checked={isSelected}
               onPress={() => onToggle(option)}
               style={[styles.option, isSelected && styles.selected]}
@@ -48,7 +50,7 @@ export function QuestionCard({ selection, onToggle }: Props) {
                 color={isSelected ? 'accent' : 'secondary'}
               />
               <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'text'}>
-                {formatAnswerOption(option, localizer)}
+                {label}
               </AppText>
             </Touchable>
           );

@@ -4,7 +4,7 @@ import { FINDING_CODES, type FindingCode } from '../../../domain/entities/findin
 export const ANSWER_OPTIONS = [...FINDING_CODES, 'NO_PATTERN'] as const;
 export type AnswerOption = FindingCode | 'NO_PATTERN';
 
-export type OptionMark = 'identified' | 'missed' | 'notFound' | 'notAssessable';
+export type OptionMark = 'identified' | 'missed' | 'notFound' | 'masked' | 'notAssessable';
 
 export interface Grade {
   verdict: 'correct' | 'partlyCorrect' | 'incorrect';
@@ -24,13 +24,16 @@ export function gradeAnswer(selection: AnswerOption[], { findings, notAssessable
 
   function getMark(option: AnswerOption): OptionMark {
     if (expected.includes(option)) return selection.includes(option) ? 'identified' : 'missed';
-    return notAssessable.some(({ code }) => code === option) ? 'notAssessable' : 'notFound';
+    const pattern = notAssessable.find(({ code }) => code === option);
+    if (!pattern) return 'notFound';
+    return pattern.maskedBy ? 'masked' : 'notAssessable';
   }
 
   const marks = ANSWER_OPTIONS.filter(
     (option) => selection.includes(option) || expected.includes(option),
   ).map((option) => ({ option, mark: getMark(option) }));
-  const identifiedCount = marks.filter(({ mark }) => mark === 'identified').length;
-  if (identifiedCount === marks.length) return { verdict: 'correct', marks };
-  return { verdict: identifiedCount > 0 ? 'partlyCorrect' : 'incorrect', marks };
+  // The evaluation says that a masked pattern may be present, so selecting one is not an error.
+  if (marks.every(({ mark }) => mark === 'identified' || mark === 'masked'))
+    return { verdict: 'correct', marks };
+  return { verdict: marks.some(({ mark }) => mark === 'identified') ? 'partlyCorrect' : 'incorrect', marks };
 }
