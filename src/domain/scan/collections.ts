@@ -56,6 +56,15 @@ export function splitWhere<T>(
   return groups;
 }
 
+/** At most `maxCount` items, evenly spaced. */
+export function sampleEvenly<T>(items: readonly T[], maxCount: number): readonly T[] {
+  if (items.length <= maxCount) return items;
+  return Array.from(
+    { length: maxCount },
+    (_, index) => items[Math.floor((index * items.length) / maxCount)]!,
+  );
+}
+
 /** The items before the first one that fails `predicate`. */
 export function takeWhile<T>(items: readonly T[], predicate: (item: T) => boolean): T[] {
   const endIndex = items.findIndex((item) => !predicate(item));

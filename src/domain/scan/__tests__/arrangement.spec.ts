@@ -68,6 +68,11 @@ describe('pairing labels with values', () => {
     expect(getIncludedValues(result)).toEqual({ 'EXTEM.ct': 60 });
   });
 
+  it('reads a word that the recognizer reports twice', () => {
+    const boxes = typesetText('EXTEM CT 60', 0, 0);
+    expect(getIncludedValues(parseBoxes([...boxes, ...boxes]))).toEqual({ 'EXTEM.ct': 60 });
+  });
+
   it('reads a single value', () => {
     expect(getIncludedValues(parseBoxes(typesetText('FIBTEM A5 7', 0, 0)))).toEqual({ 'FIBTEM.a5': 7 });
   });

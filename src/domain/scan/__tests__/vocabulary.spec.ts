@@ -80,6 +80,8 @@ describe('values', () => {
     ['EXTEMA1045mm', { 'EXTEM.a10': 45 }],
     ['A5EXTEM 33,5L', { 'EXTEM.a5': 33.5 }],
     ['EXTEM CT 127Hsec', { 'EXTEM.ct': 127 }],
+    ['EXTEM A5 31 L mm 34 - 55', { 'EXTEM.a5': 31 }],
+    ['FIBTEM A5 7Lmm', { 'FIBTEM.a5': 7 }],
     ['EXTEM ML o%', { 'EXTEM.ml': 0 }],
     ['EXTEM CT [38-79] 60 s', { 'EXTEM.ct': 60 }],
     ['EXTEM CT 10/01/2027 09:41 60 s', { 'EXTEM.ct': 60 }],

@@ -1,4 +1,4 @@
-import { sortBy } from '../collections';
+import { sampleEvenly, sortBy } from '../collections';
 
 /** Coordinates along and across the lines, relative to the center of the page. */
 export interface Point {
@@ -35,6 +35,7 @@ const MAX_FORESHORTENING = 0.21;
 const FORESHORTENING_STEP = 0.021;
 const ALIGNMENT_TOLERANCE = 0.4;
 const MIN_PAIR_DISTANCE = 1.5;
+const MAX_PAIR_COUNT = 1500;
 // Among equally supported families, the least distorted one wins.
 const DISTORTION_PENALTY = 0.3;
 
@@ -107,7 +108,7 @@ function findBestFamilyBySlope(pairs: readonly PointPair[], pageRadius: number):
  * A regular table has several, because a slope that skips one row per column also aligns its cells.
  */
 export function fitLineFamilies(pointSets: readonly Point[][], pageRadius: number): LineFamily[] {
-  const pairs = pointSets.flatMap(collectPairs);
+  const pairs = sampleEvenly(pointSets.flatMap(collectPairs), MAX_PAIR_COUNT);
   if (pairs.length === 0) return [UNTILTED_LINES];
   const families = findBestFamilyBySlope(pairs, pageRadius);
   const peaks = families.filter(

@@ -1,4 +1,4 @@
-import { getMedian, getShare } from '../collections';
+import { getMedian, getShare, sampleEvenly } from '../collections';
 import type { BoundingBox, WordBox } from '../scanTypes';
 import { normalizeText } from '../text/tokenizeText';
 import { getCenterX, mergeExtents, type Position } from './extent';
@@ -29,9 +29,10 @@ const UPSIDE_DOWN_SUPPORT = 0.8;
 // Words with digits or capitals are the labels and values, as opposed to prose.
 const RESULT_WORD_PATTERN = /\d|[A-Z]{2}/;
 
-/** The boxes that have text and an area, with their text normalized. */
+/** The distinct boxes that have text and an area, with their text normalized. */
 export function selectUsableBoxes(boxes: readonly WordBox[]): WordBox[] {
-  return boxes
+  const boxesByKey = new Map(boxes.map((box) => [`${box.x} ${box.y} ${box.text}`, box]));
+  return Array.from(boxesByKey.values())
     .map(({ text, x, y, width, height }) => ({ text: normalizeText(text), x, y, width, height }))
     .filter(
       ({ text, x, y, width, height }) =>
@@ -80,8 +81,7 @@ function normalizeWords(boxes: readonly WordBox[], isSideways: boolean): Word[] 
 function sampleWords(words: readonly Word[], maxCount: number): readonly Word[] {
   if (words.length <= maxCount) return words;
   const resultWords = words.filter(({ text }) => RESULT_WORD_PATTERN.test(text));
-  const fraction = Math.min(1, maxCount / resultWords.length);
-  return resultWords.filter((_, index) => Math.floor((index + 1) * fraction) > Math.floor(index * fraction));
+  return sampleEvenly(resultWords, maxCount);
 }
 
 function turnHalf(word: Word): Word {

@@ -119,10 +119,12 @@ export function findDoubtfulPanels(
   const usedHeaders = new Set(headersByPanel.values());
   const unusedHeaders = page.channels.filter((header) => !usedHeaders.has(header));
   const unnamedPanels = panels.filter((panel) => !headersByPanel.has(panel));
-  const mayHaveCaption = (panel: Panel) =>
-    unusedHeaders.some(
-      (header) => header.y > panel.bottom && spansHeader(getHeaderExtent(panel, panels), header),
-    ) && unnamedPanels.some((other) => other.bottom < panel.top && getHorizontalGap(other, panel) < 0);
+  const mayHaveCaption = (panel: Panel) => {
+    if (!unnamedPanels.some((other) => other.bottom < panel.top && getHorizontalGap(other, panel) < 0))
+      return false;
+    const extent = getHeaderExtent(panel, panels);
+    return unusedHeaders.some((header) => header.y > panel.bottom && spansHeader(extent, header));
+  };
   return matches
     .filter(({ panel, distance }) => distance > maxDistance || mayHaveCaption(panel))
     .map(({ panel }) => panel);

@@ -42,7 +42,8 @@ export const NUMERIC_RULES: TokenRule[] = [
   createRule(`[[({]_${NUMBER}(?: ${NUMBER})?|${NUMBER}(?:_[\\])}]|_${DASH}+$)|^${DASH}+_${NUMBER}`, {
     kind: 'range',
   }),
-  createRule('(?=[\\d|$]*[oils|$])([\\doils|$]{1,3}(?=_(?:mm|%)))', createCorrectedNumber),
+  // Case-sensitive, because a capital L before a unit is the flag for a low value.
+  createRule('(?=\\d*[oOiIlsS|$])([\\doOiIlsS|$]{1,3}(?=_(?:mm|%)))', createCorrectedNumber, ''),
   createRule('(\\d+[oil|]+\\d+|\\d+o+(?=_s)|[$]\\d+)', createCorrectedNumber),
   // A damaged leading digit is often read as a quotation mark.
   createRule(`["“”‘’'](${NUMBER})`, ([, digits = '']) => createNumber(digits, { legibility: 'doubtful' })),
@@ -56,7 +57,6 @@ export const SYMBOL_RULES: TokenRule[] = [
   createRule('ref(?:eren[a-z]*)?|rango|range|norm(?:al|ale|e)s?|usuelles|limite?s?|lower|upper|max|target', {
     kind: 'referenceHeading',
   }),
-
   createRule(`${FLAG}|high|low|alto|bajo|haut|bas|result(?:ado|at)?|value|valor|valeur`, { kind: 'ignored' }),
   createRule('[sr]t|[a-z]{2,}(?=:)', { kind: 'caption' }),
   createRule('-{5,}|[^a-z0-9]', { kind: 'ignored' }),
