@@ -44,6 +44,8 @@ const DOUBTFUL_PANELS: SamplePanel[] = [
     amplitudeMm: 7,
     misreads: { '69': '695', s: '', '5': '' },
   },
+  { lines: ['INTEM C', 'CT : 205 s', 'A5 :  26 mm'], amplitudeMm: 45 },
+  { lines: ['HEPTEM C', 'CT : 198 s', 'A5 :  27 mm'], amplitudeMm: 45 },
 ];
 
 const TEG_PANELS: SamplePanel[] = [

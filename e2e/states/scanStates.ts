@@ -44,8 +44,8 @@ export const SCAN_STATES: ScreenState[] = [
   }),
   createState('photo-zoomed', 'doubtful', async (app) => {
     await openReview(app);
-    await app.page.getByTestId('photo-card').click();
-    await app.pressButton(app.t('scan.photo.zoomIn'));
+    await app.pressButton(app.t('scan.photo.open'));
+    await app.pressButton(app.t('algorithm.zoom.in'));
   }),
   createState('nothing-found', 'empty', (app) => takePhoto(app, app.t('scan.noValues'))),
   createState('other-analyzer', 'teg', (app) =>

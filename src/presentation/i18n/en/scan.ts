@@ -80,7 +80,5 @@ export const scan = {
     open: 'Enlarge the photo',
     description: 'The photo, with the values that were read outlined',
     hint: 'Pinch to zoom, double tap to reset',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
   },
 };

@@ -82,7 +82,5 @@ export const scan: typeof english = {
     open: 'Ampliar la foto',
     description: 'La foto, con los valores leídos recuadrados',
     hint: 'Pellizque para ampliar; doble toque para restablecer',
-    zoomIn: 'Ampliar',
-    zoomOut: 'Reducir',
   },
 };

@@ -82,7 +82,5 @@ export const scan: typeof english = {
     open: 'Agrandir la photo',
     description: 'La photo, avec les valeurs lues encadrées',
     hint: 'Pincez pour zoomer, touchez deux fois pour revenir',
-    zoomIn: 'Zoom avant',
-    zoomOut: 'Zoom arrière',
   },
 };

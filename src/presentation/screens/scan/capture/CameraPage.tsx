@@ -26,7 +26,8 @@ export function CameraPage({ isPreviewEnabled, isBusy, onShutter, onPickPhoto, o
   const [isReady, setIsReady] = useState(false);
   const handleRef = useRef<CameraHandle>(null);
 
-  const isPreviewMounted = isPreviewEnabled && !isInBackground;
+  // Unmounting during a capture would leave its promise pending on Android.
+  const isPreviewMounted = isPreviewEnabled && (isBusy || !isInBackground);
   // A preview that is mounted again reports its readiness again.
   if (isReady && !isPreviewMounted) setIsReady(false);
   const markReady = useCallback(() => setIsReady(true), []);

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import {
+  Badge,
   Card,
   Column,
   Icon,
@@ -13,23 +14,23 @@ import {
 } from '../../../../design-system';
 import type { Photo } from '../../../../ports/PhotoFiles';
 import { useLocalizer } from '../../../i18n/useLocalizer';
-import type { ReviewRow } from '../review/reviewRows';
+import { getRowStatus, type ReviewRow } from '../review/reviewRows';
+import { STATUS_APPEARANCES } from '../review/statusAppearances';
 import { OutlinedPhoto } from './OutlinedPhoto';
 import { fitRegion, getValueRegion } from './photoGeometry';
 import { PhotoViewer } from './PhotoViewer';
 
 const MIN_PHOTO_HEIGHT = 120;
+const COUNTED_STATUSES = ['clear', 'check', 'unsure', 'missing'] as const;
 
 interface Props {
   photo: Photo;
   rows: ReviewRow[];
   maxPhotoHeight: number;
-  /** Under the photo. */
-  children: ReactNode;
 }
 
 /** The part of the photo that holds the values. A tap opens the whole photo, which can be zoomed. */
-export function PhotoCard({ photo, rows, maxPhotoHeight, children }: Props) {
+export function PhotoCard({ photo, rows, maxPhotoHeight }: Props) {
   const { t } = useLocalizer();
   const [width, handleLayout] = useMeasuredWidth(useWindowDimensions().width - 2 * SPACE.lg);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -39,6 +40,14 @@ export function PhotoCard({ photo, rows, maxPhotoHeight, children }: Props) {
     rows.flatMap(({ scanRow }) => scanRow?.box ?? []),
   );
   const height = Math.max(MIN_PHOTO_HEIGHT, Math.min(maxPhotoHeight, (width * region.height) / region.width));
+  // The counts tell of doubtful rows further down the list, and are the legend of the outlines.
+  const countBadges = COUNTED_STATUSES.flatMap((status) => {
+    const count = rows.filter((row) => getRowStatus(row) === status).length;
+    return count > 0
+      ? { ...STATUS_APPEARANCES[status], label: t(`scan.statusCount.${status}`, { count }) }
+      : [];
+  });
+  const spokenName = [t('scan.photo.open'), ...countBadges.map(({ label }) => label)].join(', ');
   const openViewer = () => {
     Keyboard.dismiss();
     setIsViewerOpen(true);
@@ -46,12 +55,16 @@ export function PhotoCard({ photo, rows, maxPhotoHeight, children }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Touchable accessibilityHint={t('scan.photo.open')} testID="photo-card" onPress={openViewer}>
+      <Touchable aria-label={spokenName} onPress={openViewer}>
         <Column onLayout={handleLayout} style={[styles.viewport, { height }]}>
           <OutlinedPhoto photo={photo} rows={rows} placement={fitRegion(photo, region, { width, height })} />
         </Column>
         <Row style={styles.caption}>
-          <Column fill>{children}</Column>
+          <Row fill wrap gap="xs">
+            {countBadges.map((badge) => (
+              <Badge key={badge.tone} {...badge} />
+            ))}
+          </Row>
           <Icon name="expand-outline" size={22} />
         </Row>
       </Touchable>

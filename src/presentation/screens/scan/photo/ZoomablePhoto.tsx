@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { Button, Column, Row, SPACE } from '../../../../design-system';
+import { Column, SPACE } from '../../../../design-system';
 import type { Photo } from '../../../../ports/PhotoFiles';
 import { useZoom } from '../../../components/zoom/useZoom';
+import { ZoomControls } from '../../../components/zoom/ZoomControls';
 import type { Size } from '../../../components/zoom/zoomTransform';
 import { useLocalizer } from '../../../i18n/useLocalizer';
 import { useBottomClearance } from '../../../layout/useBottomClearance';
@@ -20,7 +21,9 @@ export function ZoomablePhoto({ photo, rows }: { photo: Photo; rows: ReviewRow[]
 
   const placement = fitRegion(photo, getWholeRegion(photo), viewport);
   const content = { width: photo.width * placement.scale, height: photo.height * placement.scale };
-  const { gesture, transform, settledScale, zoomTo } = useZoom({ viewport, content, testID: 'photo' });
+  const zoom = useZoom({ viewport, content, testID: 'photo' });
+  // The worklet must capture only the shared value: a gesture cannot be copied to the UI thread.
+  const { gesture, transform } = zoom;
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = transform.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -44,22 +47,7 @@ export function ZoomablePhoto({ photo, rows }: { photo: Photo; rows: ReviewRow[]
           </Animated.View>
         </View>
       </GestureDetector>
-      <Row gap="lg" justify="center">
-        <Button
-          isIconOnly
-          variant="tonal"
-          icon="remove"
-          label={t('scan.photo.zoomOut')}
-          onPress={() => zoomTo(settledScale.get() - 1)}
-        />
-        <Button
-          isIconOnly
-          variant="tonal"
-          icon="add"
-          label={t('scan.photo.zoomIn')}
-          onPress={() => zoomTo(settledScale.get() + 1)}
-        />
-      </Row>
+      <ZoomControls zoom={zoom} style={styles.controls} />
     </Column>
   );
 }
@@ -67,4 +55,5 @@ export function ZoomablePhoto({ photo, rows }: { photo: Photo; rows: ReviewRow[]
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, transformOrigin: 'top left' },
+  controls: { alignSelf: 'center' },
 });

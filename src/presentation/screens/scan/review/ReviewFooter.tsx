@@ -12,14 +12,20 @@ export function ReviewFooter({ rows, onApply }: { rows: ReviewRow[]; onApply: ()
   const registry = useContext(FieldRegistryContext);
   const blockingRow = findBlockingRow(rows);
   const includedCount = rows.filter(({ isIncluded }) => isIncluded).length;
+  const hintText =
+    blockingRow && t('scan.review.correctRow', { field: formatFieldName(blockingRow.fieldKey) });
 
   return (
     <>
       {blockingRow && (
-        <Touchable onPress={() => registry.focus(getFieldIndex(blockingRow.fieldKey))} style={styles.hint}>
+        <Touchable
+          aria-label={hintText}
+          onPress={() => registry.focus(getFieldIndex(blockingRow.fieldKey))}
+          style={styles.hint}
+        >
           <Icon name="alert-circle" size={16} color="critical" />
           <AppText variant="detailStrong" color="critical">
-            {t('scan.review.correctRow', { field: formatFieldName(blockingRow.fieldKey) })}
+            {hintText}
           </AppText>
         </Touchable>
       )}

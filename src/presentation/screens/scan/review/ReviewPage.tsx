@@ -14,7 +14,6 @@ import { PhotoCard } from '../photo/PhotoCard';
 import { ChannelCards } from './ChannelCards';
 import { ReviewFooter } from './ReviewFooter';
 import { createReviewRows, type ReviewRow } from './reviewRows';
-import { StatusCounts } from './StatusCounts';
 import { useScanApplication } from './useScanApplication';
 
 /** Below this width, at a font scale of 1, the header has room only for the icon of Retake. */
@@ -43,11 +42,7 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
   }, []);
 
   const maxPhotoHeight = height * MAX_PHOTO_HEIGHT_RATIOS[hasTwoColumns ? 'twoColumns' : 'oneColumn'];
-  const photoSection = (
-    <PhotoCard photo={photo} rows={rows} maxPhotoHeight={maxPhotoHeight}>
-      <StatusCounts rows={rows} />
-    </PhotoCard>
-  );
+  const photoSection = <PhotoCard photo={photo} rows={rows} maxPhotoHeight={maxPhotoHeight} />;
   const channelCards = <ChannelCards photo={photo} rows={rows} onRowChange={replaceRow} />;
 
   return (

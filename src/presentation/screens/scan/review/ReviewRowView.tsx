@@ -58,7 +58,10 @@ export const ReviewRowView = memo(function ReviewRowView({ row, excerptPhoto, on
     <Column gap="xs" style={styles.row}>
       <Row wrap gap="xs">
         <RowCheckbox row={row} onPress={toggleRow} />
-        <View style={[styles.field, { width: FIELD_WIDTH * fontScale }]}>
+        <View
+          testID={`scan-field-frame-${fieldKey}`}
+          style={[styles.field, { width: FIELD_WIDTH * fontScale }]}
+        >
           <FormField
             isNumeric
             selectTextOnFocus
