@@ -1,7 +1,7 @@
 import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { AppText, Column, Icon, Row } from '../../../design-system';
 import { useLocalizer } from '../../i18n/useLocalizer';
-import { ReadingChips } from '../ReadingChips';
+
 import type { EvaluatedCase } from './EvaluatedCase';
 
 interface Props {
@@ -10,26 +10,15 @@ interface Props {
   Section?: ComponentType<{ children: ReactNode }>;
 }
 
-/** What the findings leave open: other abnormal values, patterns without data, and the test's blind spots. */
+/** What the findings leave open: patterns without data, and the test's blind spots. */
 export function RemainingResults({ evaluatedCase, Section = Fragment }: Props) {
   const { t } = useLocalizer();
-  const { findings, otherOutOfRangeFields, notAssessable } = evaluatedCase;
+  const { findings, notAssessable } = evaluatedCase;
   // A masked pattern is shown under the finding that masks it.
   const patternsWithoutData = notAssessable.filter(({ maskedBy }) => maskedBy === null);
 
   return (
     <>
-      {otherOutOfRangeFields.length > 0 && (
-        <Section>
-          <Row>
-            <Icon name="warning" size={18} color="warning" />
-            <AppText role="heading" variant="cardTitle">
-              {t(findings.length > 0 ? 'clinical.otherOutOfRangeTitle' : 'clinical.outOfRangeTitle')}
-            </AppText>
-          </Row>
-          <ReadingChips source={evaluatedCase} fieldKeys={otherOutOfRangeFields} />
-        </Section>
-      )}
       {patternsWithoutData.length > 0 && (
         <Section>
           <AppText role="heading" variant="cardTitle">

@@ -14,6 +14,7 @@ import { StackPage } from '../../layout/StackPage';
 import { TwoColumns } from '../../layout/TwoColumns';
 import { useAppNavigation } from '../../navigation/routes';
 import { useEarlierTests } from '../../store/useEarlierTests';
+import { OutOfRangeCard } from './OutOfRangeCard';
 import { ResultsFooter, type SaveStatus } from './ResultsFooter';
 import { SummaryCard } from './SummaryCard';
 
@@ -69,6 +70,7 @@ export function ResultsPage({ interpretation, renderDose, notice, calculator, ..
   const followUp = (
     <>
       <TrendCard earlierTests={earlierTests} currentTest={interpretation} />
+      <OutOfRangeCard interpretation={interpretation} />
       <RemainingResults evaluatedCase={interpretation} Section={Card} />
       {calculator}
       <GroupedList>
