@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, createThemedStyles, MAX_WIDTH, SPACE, useColors } from '../../design-system';
+import { Column, createThemedStyles, MAX_WIDTH, MIN_TOUCH_SIZE, SPACE, useColors } from '../../design-system';
 import { FieldRegistry, FieldRegistryContext } from '../components/keypad/fieldRegistry';
 import { KeypadToolbar } from '../components/keypad/KeypadToolbar';
 import { PageScrollView } from './PageScrollView';
@@ -53,6 +53,8 @@ export function PageFrame(props: Props) {
   const columnStyle = getPageColumnStyle(hasTwoColumns ? width : 'readable');
   const headerView = <View style={[columnStyle, styles.header]}>{header}</View>;
   const isHeaderPinned = props.isHeaderPinned || !isScrollable;
+  // A footer whose content renders nothing is only its padding high.
+  const hasFooterBackdrop = Boolean(floatingFooter) && floatingFooterHeight >= MIN_TOUCH_SIZE;
   const coveredHeight = (footer ? 0 : bottomClearance) + (floatingFooter ? floatingFooterHeight : 0);
 
   return (
@@ -71,7 +73,7 @@ export function PageFrame(props: Props) {
           ) : (
             <Column fill>{children}</Column>
           )}
-          {!footer && floatingFooter ? (
+          {hasFooterBackdrop ? (
             <View style={styles.footerBackdrop}>
               <LinearGradient colors={[`${colors.canvas}00`, colors.canvas]} style={styles.fade} />
               <View style={[styles.opaqueCanvas, { height: coveredHeight }]} />
