@@ -17,6 +17,11 @@ import { useBottomClearance } from '../../layout/useBottomClearance';
 import { formatBranch, formatSpokenStep, type StepContent } from './describeSteps';
 import { StatusLabel } from './StatusLabel';
 
+/** The chart keeps whole phrases on one line. At a large text size, only an operator, a number and its unit fit. */
+function allowLineBreaks(text: string): string {
+  return text.replace(/(?<![\d<>≤≥])\u00a0(?!:)/g, ' ');
+}
+
 function StepSummary({ step }: { step: StepContent }) {
   const branchText = formatBranch(step, useLocalizer());
   const { title, details, branch, result } = step;
@@ -25,7 +30,7 @@ function StepSummary({ step }: { step: StepContent }) {
       <AppText variant="bodyStrong">{title}</AppText>
       {details.map((detail) => (
         <AppText key={detail} variant="detail" color="secondary">
-          {detail}
+          {allowLineBreaks(detail)}
         </AppText>
       ))}
       {branchText && (

@@ -9,7 +9,7 @@ export const CHART_MARGIN = { x: SPACE.md, y: SPACE.sm };
 const CONTROLS_HEIGHT = MIN_TOUCH_SIZE + SPACE.sm;
 
 // In chart units, which `scale` converts to points.
-const MIN_WIDTH = 350;
+const MIN_WIDTH = 378;
 const MAX_WIDTH = 640;
 const BRANCH_EDGE_LENGTH = 32;
 const MIN_ROW_GAP = 21;

@@ -1,0 +1,13 @@
+import { render, screen } from '@testing-library/react-native';
+import { makeMutable } from 'react-native-reanimated';
+import { ZoomGroup } from '../ZoomGroup';
+
+test('a React render gives the native group the matrix of the zoom', async () => {
+  await render(
+    <ZoomGroup transform={makeMutable({ scale: 2, x: -30, y: -40 })} testID="group">
+      {null}
+    </ZoomGroup>,
+  );
+
+  expect(screen.getByTestId('group')).toHaveProp('matrix', [2, 0, 0, 2, -30, -40]);
+});
