@@ -23,7 +23,7 @@ export const settings: typeof english = {
     correctField: 'Para guardar, corrija: %{field}',
     edited: 'modificado',
     defaultValue: 'Original: %{value}',
-    noDefault: 'Original: sin límite',
+    noDefault: 'Original: vacío',
     discardTitle: '¿Descartar los cambios?',
     discardMessage: 'No están guardados, así que siguen en uso los valores anteriores.',
     discard: 'Descartar los cambios',

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { AppText, Column, Icon, Row } from '../../../design-system';
 import type { Interpretation } from '../../../domain/entities/interpretation';
 import { CurveThumbnail } from '../../components/curve/CurveThumbnail';
@@ -5,8 +6,12 @@ import { FindingBadges } from '../../components/FindingBadges';
 import type { RecordText } from './describeRecord';
 
 const THUMBNAIL_WIDTH = 76;
+/** In points at the default text size. In a narrower window, the label would break inside words. */
+const THUMBNAIL_MIN_WINDOW_WIDTH = 220;
 
 export function RecordSummary({ record, recordText }: { record: Interpretation; recordText: RecordText }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnailSpace = width >= THUMBNAIL_MIN_WINDOW_WIDTH * fontScale;
   // EXTEM, whenever it was entered.
   const [firstResult] = record.channels;
   return (
@@ -20,7 +25,7 @@ export function RecordSummary({ record, recordText }: { record: Interpretation; 
             {recordText.details}
           </AppText>
         </Column>
-        {firstResult && (
+        {firstResult && hasThumbnailSpace && (
           <CurveThumbnail
             result={firstResult}
             limits={record.rangeSet.limits[firstResult.channel]}

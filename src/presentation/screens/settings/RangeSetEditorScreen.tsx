@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { DEFAULT_RANGE_SETS } from '../../../config/defaultRangeSets';
-import { AppText, SPACE } from '../../../design-system';
+import { AppText, MAX_WIDTH, SPACE } from '../../../design-system';
 import { CHANNELS, splitFieldKey, type Channel } from '../../../domain/entities/channel';
 import type { RangeSet } from '../../../domain/entities/rangeSet';
 import { countChangedLimits } from '../../../domain/protocol/countChangedLimits';
@@ -88,7 +88,11 @@ export function RangeSetEditorScreen({ route }: ScreenProps<'RangeSetEditor'>) {
             }
       }
     >
-      <AppText variant="detail" color="headerSecondary" style={{ paddingHorizontal: SPACE.xs }}>
+      <AppText
+        variant="detail"
+        color="headerSecondary"
+        style={{ maxWidth: MAX_WIDTH.readable, paddingHorizontal: SPACE.xs }}
+      >
         {t(`clinical.rangeSetNote.${rangeSetId}`)} {t('settings.ranges.help')}
       </AppText>
       <TwoColumns
