@@ -16,7 +16,7 @@ const BEZEL_WIDTH = 36;
 function drawTrace({ amplitudeMm }: SamplePanel, panelIndex: number): string {
   const { x, y } = getPanelOrigin(panelIndex);
   const amplitude = amplitudeMm * TRACE_PIXELS_PER_MM;
-  const outline = `h16 q20 ${-amplitude} 80 ${-amplitude} l90 4 v${2 * amplitude - 8} l-90 4 q-60 0 -80 ${-amplitude}`;
+  const outline = `h16 q20 ${-amplitude} 80 ${-amplitude} l70 4 v${2 * amplitude - 8} l-70 4 q-60 0 -80 ${-amplitude}`;
   const color = TRACE_COLORS[panelIndex];
   return `<rect x="${x}" y="${y}" width="${PANEL_SIZE.width}" height="${PANEL_SIZE.height}" fill="none" stroke="#39475A" stroke-width="2"/>
     <path d="M${x + 24} ${y + PANEL_SIZE.height / 2} ${outline}" fill="${color}" stroke="${color}" stroke-width="2" opacity="0.8"/>`;

@@ -9,7 +9,8 @@ import {
   takePhoto,
 } from '../support/scanDriver';
 
-afterEach(() => jest.useRealTimers());
+// With real timers, the tab navigator's transition timer can fire outside act().
+jest.useFakeTimers();
 
 test('only the upright copy is recognized and kept for the review', async () => {
   const { photoFiles, textRecognizer } = await launchIntoReview();
@@ -95,7 +96,6 @@ test('launch deletes leftover photos without waiting for the deletion', async ()
 });
 
 test('the stored draft holds the applied values and no other recognized text', async () => {
-  jest.useFakeTimers();
   const { services } = await launchApp();
   services.textRecognizer.read.mockResolvedValue({ text: 'Patient Doe\nEXTEM CT 60', boxes: [] });
   await takePhoto();

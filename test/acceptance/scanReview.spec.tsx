@@ -14,7 +14,8 @@ import {
 
 const PRINTED_RECOGNITION = typesetLines(['EXTEM C', 'CT :  96 s', 'A5 :  24 mm', 'ML : 12* %']);
 
-afterEach(() => jest.useRealTimers());
+// With real timers, the tab navigator's transition timer can fire outside act().
+jest.useFakeTimers();
 
 describe('rows', () => {
   test.each([
@@ -119,6 +120,13 @@ describe('photo', () => {
     expect(screen.getAllByTestId('photo-excerpt')).toHaveLength(1);
   });
 
+  test('the enlarged photo stays open through a rotation into two columns', async () => {
+    await launchIntoReview(PRINTED_RECOGNITION);
+    await pressButton(/^Enlarge the photo/);
+    await act(() => setDevice({ width: 1024 }));
+    expect(screen.getByRole('heading', { name: 'Photo' })).toBeOnTheScreen();
+  });
+
   test('a pinch zooms the enlarged photo', async () => {
     await launchIntoReview(PRINTED_RECOGNITION);
     await pressButton('Enlarge the photo, 2 clear, 1 to check');
@@ -175,7 +183,6 @@ describe('one patient at a time', () => {
   });
 
   test('a weight that reaches 15 minutes of age during the review raises the question', async () => {
-    jest.useFakeTimers();
     await launchApp();
     await typeValues({ weightKg: '82' });
     await takePhoto();

@@ -79,6 +79,6 @@ export const scan = {
     title: 'Photo',
     open: 'Enlarge the photo',
     description: 'The photo, with the values that were read outlined',
-    hint: 'Pinch to zoom, double tap to reset',
+    hint: 'Pinch to zoom',
   },
 };

@@ -81,6 +81,6 @@ export const scan: typeof english = {
     title: 'Foto',
     open: 'Ampliar la foto',
     description: 'La foto, con los valores leídos recuadrados',
-    hint: 'Pellizque para ampliar; doble toque para restablecer',
+    hint: 'Pellizque para ampliar',
   },
 };

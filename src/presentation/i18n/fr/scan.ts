@@ -81,6 +81,6 @@ export const scan: typeof english = {
     title: 'Photo',
     open: 'Agrandir la photo',
     description: 'La photo, avec les valeurs lues encadrées',
-    hint: 'Pincez pour zoomer, touchez deux fois pour revenir',
+    hint: 'Pincez pour zoomer',
   },
 };

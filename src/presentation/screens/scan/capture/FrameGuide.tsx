@@ -14,7 +14,7 @@ const CORNER_STYLES = [
 export function FrameGuide() {
   const styles = useStyles();
   return (
-    <View testID="frame-guide" style={styles.frame}>
+    <View style={styles.frame}>
       {CORNER_STYLES.map((cornerStyle, index) => (
         <View key={index} style={[styles.corner, cornerStyle]} />
       ))}

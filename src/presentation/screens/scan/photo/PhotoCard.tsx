@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Badge,
   Card,
@@ -18,7 +17,6 @@ import { getRowStatus, type ReviewRow } from '../review/reviewRows';
 import { STATUS_APPEARANCES } from '../review/statusAppearances';
 import { OutlinedPhoto } from './OutlinedPhoto';
 import { fitRegion, getValueRegion } from './photoGeometry';
-import { PhotoViewer } from './PhotoViewer';
 
 const MIN_PHOTO_HEIGHT = 120;
 const COUNTED_STATUSES = ['clear', 'check', 'unsure', 'missing'] as const;
@@ -27,13 +25,13 @@ interface Props {
   photo: Photo;
   rows: ReviewRow[];
   maxPhotoHeight: number;
+  onPress: () => void;
 }
 
-/** The part of the photo that holds the values. A tap opens the whole photo, which can be zoomed. */
-export function PhotoCard({ photo, rows, maxPhotoHeight }: Props) {
+/** The part of the photo that holds the values, over the number of rows with each mark. */
+export function PhotoCard({ photo, rows, maxPhotoHeight, onPress }: Props) {
   const { t } = useLocalizer();
   const [width, handleLayout] = useMeasuredWidth(useWindowDimensions().width - 2 * SPACE.lg);
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   const region = getValueRegion(
     photo,
@@ -48,14 +46,10 @@ export function PhotoCard({ photo, rows, maxPhotoHeight }: Props) {
       : [];
   });
   const spokenName = [t('scan.photo.open'), ...countBadges.map(({ label }) => label)].join(', ');
-  const openViewer = () => {
-    Keyboard.dismiss();
-    setIsViewerOpen(true);
-  };
 
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={spokenName} onPress={openViewer}>
+      <Touchable aria-label={spokenName} onPress={onPress}>
         <Column onLayout={handleLayout} style={[styles.viewport, { height }]}>
           <OutlinedPhoto photo={photo} rows={rows} placement={fitRegion(photo, region, { width, height })} />
         </Column>
@@ -68,7 +62,6 @@ export function PhotoCard({ photo, rows, maxPhotoHeight }: Props) {
           <Icon name="expand-outline" size={22} />
         </Row>
       </Touchable>
-      {isViewerOpen && <PhotoViewer photo={photo} rows={rows} onClose={() => setIsViewerOpen(false)} />}
     </Card>
   );
 }

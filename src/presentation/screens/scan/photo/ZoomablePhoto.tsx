@@ -42,7 +42,7 @@ export function ZoomablePhoto({ photo, rows }: { photo: Photo; rows: ReviewRow[]
           }
           style={styles.viewport}
         >
-          <Animated.View testID="zoomed-photo" style={[styles.content, zoomStyle]}>
+          <Animated.View style={[styles.content, zoomStyle]}>
             <OutlinedPhoto photo={photo} rows={rows} placement={placement} />
           </Animated.View>
         </View>

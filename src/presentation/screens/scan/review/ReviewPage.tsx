@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Column, Row, SPACE, useAnnouncement } from '../../../../design-system';
 import type { ScanResult } from '../../../../domain/scan/scanTypes';
 import type { Photo } from '../../../../ports/PhotoFiles';
@@ -11,6 +11,7 @@ import { PageScrollView } from '../../../layout/PageScrollView';
 import { StackPage } from '../../../layout/StackPage';
 import { useLayoutClass } from '../../../layout/useLayoutClass';
 import { PhotoCard } from '../photo/PhotoCard';
+import { PhotoViewer } from '../photo/PhotoViewer';
 import { ChannelCards } from './ChannelCards';
 import { ReviewFooter } from './ReviewFooter';
 import { createReviewRows, type ReviewRow } from './reviewRows';
@@ -31,6 +32,7 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
   const { width, height, fontScale } = useWindowDimensions();
   const { hasTwoColumns } = useLayoutClass();
   const [rows, setRows] = useState(() => createReviewRows(result, formatNumber));
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { isPatientCheckOpen, closePatientCheck, requestApply, applyRows } = useScanApplication(rows);
   const subtitle = t('scan.review.subtitle', { count: result.rows.length });
   useAnnouncement(subtitle);
@@ -41,8 +43,15 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
     );
   }, []);
 
+  const openViewer = () => {
+    Keyboard.dismiss();
+    setIsViewerOpen(true);
+  };
+
   const maxPhotoHeight = height * MAX_PHOTO_HEIGHT_RATIOS[hasTwoColumns ? 'twoColumns' : 'oneColumn'];
-  const photoSection = <PhotoCard photo={photo} rows={rows} maxPhotoHeight={maxPhotoHeight} />;
+  const photoSection = (
+    <PhotoCard photo={photo} rows={rows} maxPhotoHeight={maxPhotoHeight} onPress={openViewer} />
+  );
   const channelCards = <ChannelCards photo={photo} rows={rows} onRowChange={replaceRow} />;
 
   return (
@@ -66,12 +75,16 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
       {hasTwoColumns ? (
         // Only the rows scroll, so that the photo stays beside each of them.
         <Row fill align="stretch" gap="xxs" style={[getPageColumnStyle('wide'), styles.columns]}>
-          <Column fill>{photoSection}</Column>
-          <PageScrollView bottomPadding={SPACE.lg}>
-            <Column gap="md" style={styles.scrolledColumn}>
-              {channelCards}
-            </Column>
-          </PageScrollView>
+          <Column fill style={styles.photoColumn}>
+            {photoSection}
+          </Column>
+          <Column fill>
+            <PageScrollView bottomPadding={SPACE.lg}>
+              <Column gap="md" style={styles.scrolledColumn}>
+                {channelCards}
+              </Column>
+            </PageScrollView>
+          </Column>
         </Row>
       ) : (
         <>
@@ -79,6 +92,7 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
           {channelCards}
         </>
       )}
+      {isViewerOpen && <PhotoViewer photo={photo} rows={rows} onClose={() => setIsViewerOpen(false)} />}
       {isPatientCheckOpen && (
         <Sheet title={t('entry.patientCheck.title')} onClose={closePatientCheck}>
           <PatientCheck keepOption="add" onResolved={applyRows} />
@@ -90,6 +104,7 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
 
 // The margins are inside the scroll view, which would otherwise clip the shadows of the cards.
 const styles = StyleSheet.create({
-  columns: { paddingRight: 0 },
+  columns: { paddingHorizontal: 0 },
+  photoColumn: { paddingLeft: SPACE.lg },
   scrolledColumn: { paddingLeft: SPACE.md, paddingRight: SPACE.lg },
 });

@@ -17,7 +17,7 @@ import { STATUS_APPEARANCES } from './statusAppearances';
 
 /** At a font scale of 1. */
 const FIELD_WIDTH = 88;
-const BADGE_WIDTH = 94;
+const BADGE_WIDTH = 98;
 
 /** The reasons stay after an edit, so that the list does not move under the keypad. */
 function describeDoubts({ scanRow }: ReviewRow, { t }: Localizer): string {
