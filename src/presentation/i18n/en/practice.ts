@@ -74,7 +74,7 @@ export const practice = {
       title: 'A toddler in surgery',
       story: 'A 2-year-old is oozing at the end of a long tumor resection.',
       explanation:
-        'With the pediatric ranges, EXTEM is low and FIBTEM is not. A child gets platelets by volume, never in adult units.',
+        'With the pediatric ranges, EXTEM is low and FIBTEM is not. A child this size gets platelets by volume, never in adult units.',
     },
     liverTransplant: {
       title: 'Liver transplant',

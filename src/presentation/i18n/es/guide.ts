@@ -27,7 +27,7 @@ export const guide: typeof english = {
       FIBTEM:
         'Compare con un EXTEM bajo: si también es bajo, falta fibrinógeno; si está en rango, plaquetas.',
       APTEM: 'Compare con EXTEM: si la lisis desaparece, queda confirmada.',
-      HEPTEM: 'Compare con INTEM: si el CT se acorta, la causa es la heparina.',
+      HEPTEM: 'Compare con INTEM: si el CT se acorta claramente, apunta a la heparina.',
     },
   },
   pattern: {
@@ -56,8 +56,8 @@ export const guide: typeof english = {
       aptemUncorrected: 'APTEM no la corrige',
       child: 'En un niño',
       smallCtRatio: 'CT de INTEM ÷ CT de HEPTEM menor de %{ratio}',
-      heptemPartlyShorter: 'CT de HEPTEM más corto, pero aún largo',
-      heptemAsLong: 'CT de HEPTEM tan largo como el de INTEM',
+      heptemLongHighRatio: 'CT de HEPTEM largo, cociente desde %{ratio}',
+      heptemLongLowRatio: 'CT de HEPTEM largo, cociente menor de %{ratio}',
       extemCtLong: 'CT de EXTEM también largo',
       extemNotLow: 'EXTEM no es bajo, fuera de obstetricia',
       bothLow: 'EXTEM y FIBTEM bajos a la vez',

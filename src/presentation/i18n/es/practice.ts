@@ -12,7 +12,7 @@ export const practice: typeof english = {
   noPattern: 'Ningún patrón',
   check: 'Comprobar',
   next: 'Siguiente caso',
-  finish: 'Todos los casos',
+  finish: 'Ver la lista',
   verdict: { correct: 'Correcto', partlyCorrect: 'Correcto en parte', incorrect: 'Esta vez no' },
   mark: {
     identified: 'Bien visto',
@@ -77,7 +77,7 @@ export const practice: typeof english = {
       title: 'Un niño en quirófano',
       story: 'Niño de 2 años con sangrado en sábana al final de una larga resección tumoral.',
       explanation:
-        'Con los rangos pediátricos, EXTEM es bajo y FIBTEM no. En niños, las plaquetas se dosifican por volumen, nunca en unidades de adulto.',
+        'Con los rangos pediátricos, EXTEM es bajo y FIBTEM no. Con este peso, las plaquetas se dosifican por volumen, nunca en unidades de adulto.',
     },
     liverTransplant: {
       title: 'Trasplante hepático',

@@ -80,7 +80,7 @@ export const practice: typeof english = {
       title: 'Un enfant au bloc',
       story: 'Un enfant de 2 ans saigne en nappe à la fin d’une longue exérèse tumorale.',
       explanation:
-        'Avec les normes pédiatriques, l’EXTEM est bas et le FIBTEM ne l’est pas. Chez l’enfant, les plaquettes se dosent en volume, jamais en unités adultes.',
+        'Avec les normes pédiatriques, l’EXTEM est bas et le FIBTEM ne l’est pas. À ce poids, les plaquettes se dosent en volume, jamais en unités adultes.',
     },
     liverTransplant: {
       title: 'Greffe de foie',

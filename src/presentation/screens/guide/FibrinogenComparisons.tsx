@@ -43,13 +43,15 @@ export function DivisorComparisonCard({ input }: { input: FibrinogenDoseInput })
         const barPercent = (100 * calculateFibrinogenDose(rowInput).grams) / largestGrams;
         return (
           <Column key={fibrinogenDivisor} accessible gap="xs" testID={`divisor-${fibrinogenDivisor}`}>
-            <Row wrap>
-              <AppText>
-                {formatQuantity(input.targetIncreaseMm, 'mm')} × {formatQuantity(input.weightKg, 'kg')} ÷{' '}
-                <AppText variant="bodyStrong">{formatNumber(fibrinogenDivisor)}</AppText>
-              </AppText>
-              {isInUse && <Badge tone="accent" label={t('guide.fibrinogen.inUse')} />}
-              <AppText variant="cardTitle" style={styles.amount}>
+            <Row align="flex-end">
+              <Row fill wrap gap="xs">
+                <AppText>
+                  {formatQuantity(input.targetIncreaseMm, 'mm')} × {formatQuantity(input.weightKg, 'kg')} ÷{' '}
+                  <AppText variant="bodyStrong">{formatNumber(fibrinogenDivisor)}</AppText>
+                </AppText>
+                {isInUse && <Badge tone="accent" label={t('guide.fibrinogen.inUse')} />}
+              </Row>
+              <AppText variant="cardTitle">
                 {amount} {unit}
               </AppText>
             </Row>

@@ -48,7 +48,9 @@ export function PatternAdviceCard({ code }: { code: FindingCode }) {
       )}
       {code !== 'HYPERCOAGULABLE' && (
         <AppText variant="detail" color="secondary">
-          {t('clinical.treatOnlyIfBleeding')} {t('clinical.repeatAfterTreatment')}
+          {t('clinical.treatOnlyIfBleeding')}
+          {'\n'}
+          {t('clinical.repeatAfterTreatment')}
         </AppText>
       )}
     </ArticleCard>

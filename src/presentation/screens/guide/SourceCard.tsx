@@ -32,16 +32,16 @@ export function SourceCard({ source: { id, year, citation, url, figures, basis }
   const { t } = useLocalizer();
   return (
     <Card testID={`source-${id}`}>
-      <Column gap="xxs">
-        <Row align="flex-start" justify="space-between">
-          <AppText role="heading" variant="cardTitle" style={{ flex: 1 }}>
-            {t(`evidence.source.${id}.name`)}
-          </AppText>
-          <Badge tone="neutral" label={String(year)} />
-        </Row>
-        <AppText variant="detail" color="secondary">
-          {citation}
+      <Column gap="xs">
+        <AppText role="heading" variant="cardTitle">
+          {t(`evidence.source.${id}.name`)}
         </AppText>
+        <Row>
+          <Badge tone="neutral" label={String(year)} />
+          <AppText variant="detail" color="secondary" style={{ flex: 1 }}>
+            {citation}
+          </AppText>
+        </Row>
       </Column>
       <AppText>{t(`evidence.source.${id}.summary`)}</AppText>
       {figures && <BulletList variant="detail" items={[...figures]} />}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ANNOTATED_EXAMPLE, IN_RANGE_CHANNELS } from '../../../config/guideExamples';
 import { AppText, Column, DividedColumn, Notice, Row, SPACE } from '../../../design-system';
 import { PARAM_UNITS, PARAMS, type ChannelResult, type Param } from '../../../domain/entities/channel';
@@ -39,10 +39,11 @@ function ParamDefinition({ param, limits }: { param: Param; limits: Limits }) {
 
 function ChannelDefinition({ result, limits }: { result: ChannelResult; limits: ChannelLimits }) {
   const { t } = useLocalizer();
+  const { fontScale } = useWindowDimensions();
   const { channel } = result;
   return (
     <Column accessible gap="sm" style={styles.row}>
-      <Row justify="space-between">
+      <Row wrap={fontScale > 1} justify="space-between">
         <ChannelTitle channel={channel} detail={t(`clinical.channel.${channel}`)} />
         <CurveThumbnail result={result} limits={limits} width={88} height={48} />
       </Row>

@@ -14,8 +14,8 @@ export const PATTERN_PITFALLS: Record<FindingCode, Pitfall[]> = {
   ],
   HEPARIN_EFFECT: [
     ['guide.pattern.situation.smallCtRatio', 'clinical.advice.repeatWithoutProtamine'],
-    ['guide.pattern.situation.heptemPartlyShorter', 'clinical.caseNote.heparinPartlyCorrected'],
-    ['guide.pattern.situation.heptemAsLong', 'clinical.caseNote.heptemHighNotHeparin'],
+    ['guide.pattern.situation.heptemLongHighRatio', 'clinical.caseNote.heparinPartlyCorrected'],
+    ['guide.pattern.situation.heptemLongLowRatio', 'clinical.caseNote.heptemHighNotHeparin'],
     ['guide.pattern.situation.extemCtLong', 'guide.pattern.caution.factorsMasked'],
   ],
   FIBRINOGEN_DEFICIT: [
