@@ -31,18 +31,22 @@ function typesetAxes(): WordBox[] {
   ];
 }
 
-export const PANEL_LAYOUTS: Record<string, Layout> = {
-  'cards, label above value': createPanelLayout(2, ({ channel, lines }, { style }) => [
+function createCardLayout(labelOffsetY: number, valueOffsetY: number): Layout {
+  return createPanelLayout(2, ({ channel, lines }, { style }) => [
     ...typesetText(channel, 0, 0),
     ...lines.flatMap((line, index) => {
       const x = 60 + (index % 3) * 170;
       const y = 40 + Math.floor(index / 3) * 80;
       return [
-        ...typesetText(line.label, x, y, style.cellAlignment),
-        ...typesetText(formatValue(line), x, y + 30, style.cellAlignment, 1.4),
+        ...typesetText(line.label, x, y + labelOffsetY, style.cellAlignment),
+        ...typesetText(formatValue(line), x, y + valueOffsetY, style.cellAlignment, 1.4),
       ];
     }),
-  ]),
+  ]);
+}
+
+export const PANEL_LAYOUTS: Record<string, Layout> = {
+  'cards, label above value': createCardLayout(0, 30),
   'one small table for each channel': createPanelLayout(1, ({ channel, lines }, { style }) => [
     ...typesetText(channel, 0, 0),
     ...moveBoxes(
@@ -75,6 +79,7 @@ export const PANEL_LAYOUTS: Record<string, Layout> = {
 };
 
 export const AMBIGUOUS_PANEL_LAYOUTS: Record<string, Layout> = {
+  'cards, value above label': createCardLayout(30, 0),
   'panels, name as caption': createPanelLayout(2, (channel, report) => [
     ...typesetList(channel, report),
     ...typesetText(channel.channel, 0, channel.lines.length * report.style.rowPitch),

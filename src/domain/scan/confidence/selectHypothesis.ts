@@ -22,6 +22,8 @@ const MISPAIRED_VALUE_SCORE = -0.5;
 const TIE_BREAK_SCORE = 0.01;
 const MIN_RIVAL_SCORE_RATIO = 0.9;
 const MIN_VALUES_PER_LABEL = 0.4;
+const MIN_ORDERED_LABEL_COUNT = 10;
+const MIN_ORDER_SCORE_RATIO = 0.7;
 
 function getValues(fields: ResolvedFields): AssessedValue[] {
   return Array.from(fields.values()).filter((field) => field !== null);
@@ -48,6 +50,14 @@ function isChanceAlignment(best: Hypothesis, hypotheses: readonly Hypothesis[]):
   return isLessLikely && getValues(best.fields).length < MIN_VALUES_PER_LABEL * best.labelCount;
 }
 
+/** Upside down, a value over its label reads as a value under it, but with the next panel's name. */
+function readsBackward(best: Hypothesis, hypotheses: readonly Hypothesis[]): boolean {
+  return (
+    best.labelCount >= MIN_ORDERED_LABEL_COUNT &&
+    hypotheses.some(({ orderScore }) => best.orderScore < MIN_ORDER_SCORE_RATIO * orderScore)
+  );
+}
+
 /** The best-supported fields. A value that a nearly as good hypothesis reads differently is unticked. */
 export function selectHypothesis(hypotheses: readonly Hypothesis[]): ResolvedFields {
   const scoredHypotheses = hypotheses.map((hypothesis) => ({
@@ -57,13 +67,13 @@ export function selectHypothesis(hypotheses: readonly Hypothesis[]): ResolvedFie
   const [best, ...others] = sortBy(scoredHypotheses, ({ score }) => -score);
   if (!best) return new Map();
   const rivals = others.filter(({ score }) => score >= MIN_RIVAL_SCORE_RATIO * best.score);
-  const isByChance = isChanceAlignment(best, hypotheses);
+  const isGeometryDoubtful = isChanceAlignment(best, hypotheses) || readsBackward(best, hypotheses);
   best.fields.forEach((field, fieldKey) => {
     const isDisputed = rivals.some(({ fields }) => {
       const rivalField = fields.get(fieldKey);
       return rivalField && !isBlocked(rivalField) && rivalField.value !== field?.value;
     });
-    if (isByChance || isDisputed) field?.doubts.push(createBlockingDoubt('weakAlignment'));
+    if (isGeometryDoubtful || isDisputed) field?.doubts.push(createBlockingDoubt('weakAlignment'));
   });
   return best.fields;
 }

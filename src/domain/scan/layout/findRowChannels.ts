@@ -25,7 +25,7 @@ function findAdjacentChannel(label: LabelItem, neighbors: readonly Item[]): Chan
 }
 
 /** `EXTEM CT 60`, `CT EXTEM 60`, or `CT 60 EXTEM` on a row with no other label. */
-export function findOwnChannel(
+function findOwnChannel(
   label: LabelItem,
   before: readonly Item[],
   after: readonly Item[],

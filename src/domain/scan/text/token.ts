@@ -30,12 +30,12 @@ export interface NumberToken {
   isBound: boolean;
 }
 
-export interface UnitToken {
+interface UnitToken {
   kind: 'unit';
   unit: Unit;
 }
 
-export interface PlainToken {
+interface PlainToken {
   kind:
     | 'range'
     | 'blank'
