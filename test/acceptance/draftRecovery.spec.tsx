@@ -24,6 +24,10 @@ async function relaunchAfter(durationMs) {
   return relaunchApp(storage);
 }
 
+function leaveForeground() {
+  return act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+}
+
 function countDraftWrites() {
   return storage.getCalls('setItem').filter(({ keys }) => keys[0] === DRAFT_KEY).length;
 }
@@ -114,8 +118,16 @@ test('draft recovery: keystrokes write nothing until typing pauses, then once', 
 });
 
 test('draft recovery: leaving the foreground writes the draft without waiting', async () => {
-  await act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await leaveForeground();
   expect(countDraftWrites()).toBe(1);
+});
+
+test('draft recovery: a failed removal is retried when the app leaves the foreground', async () => {
+  await advanceTime(TYPING_PAUSE_MS);
+  storage.failNext('removeItem', DRAFT_KEY);
+  await pressButton('New case');
+  await leaveForeground();
+  expect(storage.dump()).not.toHaveProperty([DRAFT_KEY]);
 });
 
 test('draft recovery: a failed write is reported', async () => {

@@ -28,13 +28,15 @@ export function restoreDraft(): AppThunk<Promise<void>> {
 
 /**
  * Mirrors the unsaved entry to `repository`: after a pause in typing, and at once when the entry is cleared
- * or saved, or the app leaves the foreground. Returns a function that stops it.
+ * or saved, or the app leaves the foreground. A failed write is retried then too. Returns a function
+ * that stops it.
  */
 export function startDraftPersistence(
   store: AppStore,
   repository: DocumentRepository<EntryForm>,
 ): () => void {
   let draft = selectDraft(store.getState());
+  let isStored = true;
   let timer: ReturnType<typeof setTimeout> | null = null;
 
   function cancelTimer() {
@@ -44,24 +46,27 @@ export function startDraftPersistence(
 
   async function writeDraft() {
     cancelTimer();
-    const isWritten = await (draft ? repository.save(draft) : repository.remove()).then(
-      () => true,
-      () => false,
-    );
-    store.dispatch(draftSaveSettled(isWritten || draft === null));
+    isStored = true;
+    try {
+      await (draft ? repository.save(draft) : repository.remove());
+    } catch {
+      isStored = false;
+    }
+    store.dispatch(draftSaveSettled(isStored || draft === null));
   }
 
   const unsubscribe = store.subscribe(() => {
     const nextDraft = selectDraft(store.getState());
     if (nextDraft === draft) return;
     draft = nextDraft;
+    isStored = false;
     cancelTimer();
     if (draft) timer = setTimeout(writeDraft, DRAFT_SAVE_DELAY_MS);
     else void writeDraft();
   });
 
   const appStateSubscription = AppState.addEventListener('change', () => {
-    if (timer !== null) void writeDraft();
+    if (!isStored) void writeDraft();
   });
 
   return () => {
