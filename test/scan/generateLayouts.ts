@@ -155,6 +155,13 @@ export const LAYOUTS: Record<string, Layout> = {
       ]),
       style,
     ),
+  'one sentence for each parameter': ({ channels, style }) =>
+    typesetTable(
+      channels[0].lines.map(({ label }, index) => [
+        `${label}: ${channels.map(({ channel, lines }) => `${channel} ${formatValue(lines[index])}`).join(', ')}`,
+      ]),
+      style,
+    ),
   'narrow receipt': ({ channels, style }) =>
     typesetTable(
       channels.flatMap(({ channel, lines }) => [
@@ -179,13 +186,6 @@ export const AMBIGUOUS_LAYOUTS: Record<string, Layout> = {
     formatValue(line),
     line.value === null ? '' : `${line.value + 1} ${line.unit}`,
   ]),
-  'one sentence for each parameter': ({ channels, style }) =>
-    typesetTable(
-      channels[0].lines.map(({ label }, index) => [
-        `${label}: ${channels.map(({ channel, lines }) => `${channel} ${formatValue(lines[index])}`).join(', ')}`,
-      ]),
-      style,
-    ),
   'reference ranges only': createRowLayout(['', ''], (line, channel) => [
     `${channel} ${line.label}`,
     `${line.range} ${line.unit}`,

@@ -47,6 +47,7 @@ function createCardLayout(labelOffsetY: number, valueOffsetY: number): Layout {
 
 export const PANEL_LAYOUTS: Record<string, Layout> = {
   'cards, label above value': createCardLayout(0, 30),
+  'cards, value above label': createCardLayout(30, 0),
   'one small table for each channel': createPanelLayout(1, ({ channel, lines }, { style }) => [
     ...typesetText(channel, 0, 0),
     ...moveBoxes(
@@ -79,7 +80,6 @@ export const PANEL_LAYOUTS: Record<string, Layout> = {
 };
 
 export const AMBIGUOUS_PANEL_LAYOUTS: Record<string, Layout> = {
-  'cards, value above label': createCardLayout(30, 0),
   'panels, name as caption': createPanelLayout(2, (channel, report) => [
     ...typesetList(channel, report),
     ...typesetText(channel.channel, 0, channel.lines.length * report.style.rowPitch),

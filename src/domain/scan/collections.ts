@@ -1,5 +1,5 @@
 export function sortBy<T>(items: readonly T[], getKey: (item: T) => number): T[] {
-  return [...items].sort((first, second) => getKey(first) - getKey(second));
+  return items.slice().sort((first, second) => getKey(first) - getKey(second));
 }
 
 /** The first item with the lowest key. */

@@ -1,14 +1,16 @@
 import { FIELD_KEYS } from '../entities/channel';
 import type { AssessedValue } from './confidence/assessValues';
 import { computeConfidence, resolveFields, type ResolvedFields } from './confidence/resolveFields';
-import { selectHypothesis } from './confidence/selectHypothesis';
+import { getLikelihood, selectHypothesis } from './confidence/selectHypothesis';
 import { rectifyWords, selectUsableBoxes } from './geometry/rectifyWords';
 import { createPage } from './layout/createPage';
+import { isProtocol } from './layout/detectReferencePage';
 import { findRowChannels } from './layout/findRowChannels';
-import { getParams, groupLabels } from './layout/groupLabels';
-
-import { readLines } from './layout/readLines';
-import { readValuesBelowLabels } from './layout/readValuesBelowLabels';
+import { getParams, groupLabels, type LabelLayout } from './layout/groupLabels';
+import type { Page } from './layout/page';
+import type { Reading } from './layout/reading';
+import { readLines, readSentences } from './layout/readLines';
+import { readStackedValues } from './layout/readStackedValues';
 import { readValuesBesideLabels } from './layout/readValuesBesideLabels';
 import { scoreLabelOrder } from './layout/scoreLabelOrder';
 import {
@@ -24,6 +26,8 @@ import { detectOtherAnalyzer } from './text/detectOtherAnalyzer';
 import { createCachedTokenizer, normalizeText } from './text/tokenizeText';
 
 export const MAX_WORD_COUNT = 5000;
+// Relative to the most likely geometry. Reading a less likely one costs time and finds only chance alignments.
+const MIN_LIKELIHOOD_RATIO = 0.5;
 
 function findRefusal({ text, boxes }: Recognition): ScanRefusal | null {
   const wordCount = boxes.length > 0 ? boxes.length : text.trim().split(/\s+/, MAX_WORD_COUNT + 1).length;
@@ -31,21 +35,34 @@ function findRefusal({ text, boxes }: Recognition): ScanRefusal | null {
   return detectOtherAnalyzer(normalizeText([text, ...boxes.map((box) => box.text)].join(' ')));
 }
 
-/** Reads the page under each plausible geometry and in both directions, and keeps the most coherent result. */
+/** The alternative readings of one rectified page. */
+function readPage(page: Page, layout: LabelLayout): Reading[][] {
+  const sentenceReadings = readSentences(page);
+  if (sentenceReadings) return [sentenceReadings];
+  const rowChannels = findRowChannels(page, layout.blocks);
+  return [readValuesBesideLabels(page, layout, rowChannels), readStackedValues(page, layout, rowChannels)];
+}
+
+/** Reads the page under each plausible geometry, and keeps the most coherent result. */
 function readBoxes(boxes: readonly WordBox[]): ResolvedFields {
   const tokenize = createCachedTokenizer();
-  const hypotheses = rectifyWords(boxes).flatMap(({ words, support }) => {
+  const geometries = rectifyWords(boxes).map(({ words, support }) => {
     const page = createPage(words, tokenize);
     const layout = groupLabels(page);
-    const rowChannels = findRowChannels(page, layout.blocks);
-    const orderScore = scoreLabelOrder(page, layout);
-    return [readValuesBesideLabels, readValuesBelowLabels].map((readValues) => ({
-      fields: resolveFields(readValues(page, layout, rowChannels)),
-      support,
-      orderScore,
-      labelCount: getParams(page.labels).length,
-    }));
+    return { page, layout, support, orderScore: scoreLabelOrder(page, layout) };
   });
+  if (geometries.some(({ page }) => isProtocol(page))) return new Map();
+  const maxLikelihood = Math.max(...geometries.map(getLikelihood));
+  const hypotheses = geometries
+    .filter((geometry) => getLikelihood(geometry) >= MIN_LIKELIHOOD_RATIO * maxLikelihood)
+    .flatMap(({ page, layout, support, orderScore }) =>
+      readPage(page, layout).map((readings) => ({
+        fields: resolveFields(readings),
+        support,
+        orderScore,
+        labelCount: getParams(page.labels).length,
+      })),
+    );
   return selectHypothesis(hypotheses);
 }
 

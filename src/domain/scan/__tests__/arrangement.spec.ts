@@ -131,3 +131,15 @@ describe('assigning channels', () => {
     });
   });
 });
+
+describe('a panel with two names', () => {
+  it('is unticked when the name over it differs from the name beside it', () => {
+    const result = parseBoxes([
+      ...typesetText('INTEM', 100, 0),
+      ...typesetText('FIBTEM', 0, 74),
+      ...['CT', 'A5', 'A10'].flatMap((label, index) => typesetText(label, 120, 40 + index * 34)),
+      ...['190 s', '15 mm', '19 mm'].flatMap((text, index) => typesetText(text, 240, 40 + index * 34)),
+    ]);
+    expect(result.rows.map(({ include }) => include)).toEqual([false, false, false]);
+  });
+});

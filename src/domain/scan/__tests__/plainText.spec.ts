@@ -16,6 +16,7 @@ describe('text without boxes', () => {
     'EXTEM\nCT: 60 s\nINTEM\nCT: 190 s',
     'CT EXTEM 60,0 seg 38 - 79\nCT INTEM 190,0 seg 100 - 240',
     'CT EXTEM 60 CT INTEM 190',
+    'CT (s): EXTEM 60, INTEM 190',
     'Extem-TC 60\r\nIntem-TC 190',
     'EXTEM S\nST: 22:08:35\nCT : 60 s [38 -- 79]\nINTEM S\nCT : 190 s [100 -- 240]',
     'EXTEM - CT - 60 s\nINTEM - CT - 190 s',
@@ -38,6 +39,11 @@ describe('text without boxes', () => {
 
   it('does not tick the values under several channel names', () => {
     expect(getIncludedValues(parseText('EXTEM FIBTEM\nA5 40'))).toEqual({});
+  });
+
+  it('does not extend a label over a second list of channels', () => {
+    const result = parseText('CFT: EXTEM 90, FIBTEM ---; EXTEM 40, FIBTEM 12');
+    expect(getIncludedValues(result)).toEqual({ 'EXTEM.cft': 90 });
   });
 
   it('does not tick a number that follows prose', () => {

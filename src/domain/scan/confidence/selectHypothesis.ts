@@ -22,8 +22,13 @@ const MISPAIRED_VALUE_SCORE = -0.5;
 const TIE_BREAK_SCORE = 0.01;
 const MIN_RIVAL_SCORE_RATIO = 0.9;
 const MIN_VALUES_PER_LABEL = 0.4;
+const MIN_UNLIKELY_VALUE_COUNT = 4;
 const MIN_ORDERED_LABEL_COUNT = 10;
 const MIN_ORDER_SCORE_RATIO = 0.7;
+
+export function getLikelihood({ support, orderScore }: Pick<Hypothesis, 'support' | 'orderScore'>): number {
+  return support * orderScore;
+}
 
 function getValues(fields: ResolvedFields): AssessedValue[] {
   return Array.from(fields.values()).filter((field) => field !== null);
@@ -36,18 +41,20 @@ function scoreValue({ doubts }: AssessedValue): number {
   return isMispaired ? MISPAIRED_VALUE_SCORE : 1;
 }
 
-function scoreHypothesis({ fields, support, orderScore }: Hypothesis): number {
+function scoreHypothesis(hypothesis: Hypothesis): number {
+  const { fields } = hypothesis;
   const values = getValues(fields);
   const valueScore = values.reduce((sum, value) => sum + scoreValue(value), 0);
-  return support * orderScore * (Math.max(0, valueScore) + TIE_BREAK_SCORE * (fields.size + values.length));
+  return (
+    getLikelihood(hypothesis) * (Math.max(0, valueScore) + TIE_BREAK_SCORE * (fields.size + values.length))
+  );
 }
 
 /** A less likely geometry that explains only a few labels may have aligned them by chance. */
 function isChanceAlignment(best: Hypothesis, hypotheses: readonly Hypothesis[]): boolean {
-  const isLessLikely = hypotheses.some(
-    ({ support, orderScore }) => support * orderScore > best.support * best.orderScore,
-  );
-  return isLessLikely && getValues(best.fields).length < MIN_VALUES_PER_LABEL * best.labelCount;
+  const isLessLikely = hypotheses.some((other) => getLikelihood(other) > getLikelihood(best));
+  const minValueCount = Math.max(MIN_UNLIKELY_VALUE_COUNT, MIN_VALUES_PER_LABEL * best.labelCount);
+  return isLessLikely && getValues(best.fields).filter((value) => !isBlocked(value)).length < minValueCount;
 }
 
 /** Upside down, a value over its label reads as a value under it, but with the next panel's name. */

@@ -15,6 +15,9 @@ export interface Position extends Extent {
 /** The largest vertical offset between two words of one row. */
 export const ROW_TOLERANCE = 0.5;
 
+/** The largest vertical distance between two lines of one table cell. */
+export const MAX_LINE_PITCH = 1.9;
+
 export function isSameRow(first: Position, second: Position): boolean {
   return Math.abs(first.y - second.y) <= ROW_TOLERANCE;
 }

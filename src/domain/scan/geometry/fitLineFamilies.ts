@@ -35,7 +35,6 @@ const MAX_FORESHORTENING = 0.21;
 const FORESHORTENING_STEP = 0.021;
 const ALIGNMENT_TOLERANCE = 0.4;
 const MIN_PAIR_DISTANCE = 1.5;
-const MAX_PAIR_COUNT = 1500;
 // Among equally supported families, the least distorted one wins.
 const DISTORTION_PENALTY = 0.3;
 
@@ -44,20 +43,20 @@ const MAX_TOLERANCE_BINS = Math.ceil(ALIGNMENT_TOLERANCE / MIN_PAIR_DISTANCE / S
 
 function collectPairs(points: readonly Point[]): PointPair[] {
   const pairs: PointPair[] = [];
-  for (const first of points) {
-    for (const second of points) {
+  const orderedPoints = sortBy(points, ({ along }) => along);
+  orderedPoints.forEach((first, firstIndex) => {
+    for (let index = firstIndex + 1; index < orderedPoints.length; index += 1) {
+      const second = orderedPoints[index]!;
       const distance = second.along - first.along;
-      if (distance < MIN_PAIR_DISTANCE) continue;
       const slope = (second.across - first.across) / distance;
-      if (slope > MAX_SLOPE || slope < -MAX_SLOPE) continue;
-      const toleranceBins = Math.ceil(ALIGNMENT_TOLERANCE / distance / SLOPE_STEP);
+      if (distance < MIN_PAIR_DISTANCE || slope > MAX_SLOPE || slope < -MAX_SLOPE) continue;
       pairs.push({
         slopeBin: (slope + MAX_SLOPE) / SLOPE_STEP + 0.5,
         offset: first.across - slope * first.along,
-        toleranceBins,
+        toleranceBins: Math.ceil(ALIGNMENT_TOLERANCE / distance / SLOPE_STEP),
       });
     }
-  }
+  });
   return pairs;
 }
 
@@ -65,10 +64,12 @@ function collectPairs(points: readonly Point[]): PointPair[] {
  * A Hough transform: each pair votes for the slopes near its own with a triangular weight. A triangle is
  * three second differences, so a vote costs the same at any tolerance.
  */
-function countVotesBySlope(pairs: readonly PointPair[], convergence: number): number[] {
+function computeVoteDifferences(pairs: readonly PointPair[], convergence: number): Float64Array {
   const binShift = convergence / SLOPE_STEP;
   const differences = new Float64Array(BIN_COUNT + 2 * MAX_TOLERANCE_BINS);
-  for (const { slopeBin, offset, toleranceBins } of pairs) {
+  // An index loop, because an interpreter spends more time on an iterator than on this body.
+  for (let index = 0; index < pairs.length; index += 1) {
+    const { slopeBin, offset, toleranceBins } = pairs[index]!;
     const bin = slopeBin - binShift * offset;
     if (bin < 0 || bin >= BIN_COUNT) continue;
     const peakIndex = (bin | 0) + MAX_TOLERANCE_BINS;
@@ -77,28 +78,32 @@ function countVotesBySlope(pairs: readonly PointPair[], convergence: number): nu
     differences[peakIndex]! -= 2 * weight;
     differences[peakIndex + toleranceBins]! += weight;
   }
-  const votes: number[] = [];
-  let gradient = 0;
-  let voteCount = 0;
-  for (const difference of differences) {
-    votes.push(voteCount);
-    gradient += difference;
-    voteCount += gradient;
-  }
-  return votes.slice(MAX_TOLERANCE_BINS, MAX_TOLERANCE_BINS + BIN_COUNT);
+  return differences;
 }
 
 function findBestFamilyBySlope(pairs: readonly PointPair[], pageRadius: number): LineFamily[] {
-  const families: LineFamily[] = [];
+  const families = Array.from({ length: BIN_COUNT }, (_, bin) => ({
+    slope: bin * SLOPE_STEP - MAX_SLOPE,
+    convergence: 0,
+    support: 0,
+  }));
+  const slopeFactors = families.map(({ slope }) => 1 - DISTORTION_PENALTY * Math.abs(slope));
   const stepCount = Math.round(MAX_FORESHORTENING / FORESHORTENING_STEP);
   for (let step = -stepCount; step <= stepCount; step += 1) {
-    const foreshortening = step * FORESHORTENING_STEP;
-    const convergence = foreshortening / pageRadius;
-    countVotesBySlope(pairs, convergence).forEach((voteCount, bin) => {
-      const slope = bin * SLOPE_STEP - MAX_SLOPE;
-      const support = voteCount * (1 - DISTORTION_PENALTY * (Math.abs(slope) + Math.abs(foreshortening)));
-      if (support > (families[bin]?.support ?? -Infinity)) families[bin] = { slope, convergence, support };
-    });
+    const convergence = (step * FORESHORTENING_STEP) / pageRadius;
+    const penalty = DISTORTION_PENALTY * Math.abs(step * FORESHORTENING_STEP);
+    const differences = computeVoteDifferences(pairs, convergence);
+    let gradient = 0;
+    let voteCount = 0;
+    for (let bin = -MAX_TOLERANCE_BINS; bin < BIN_COUNT; bin += 1) {
+      const support = bin < 0 ? 0 : voteCount * (slopeFactors[bin]! - penalty);
+      if (support > 0 && support > families[bin]!.support) {
+        families[bin]!.support = support;
+        families[bin]!.convergence = convergence;
+      }
+      gradient += differences[bin + MAX_TOLERANCE_BINS]!;
+      voteCount += gradient;
+    }
   }
   return families;
 }
@@ -107,8 +112,12 @@ function findBestFamilyBySlope(pairs: readonly PointPair[], pageRadius: number):
  * The families of lines that align the most points, best first. Points are paired only within their set.
  * A regular table has several, because a slope that skips one row per column also aligns its cells.
  */
-export function fitLineFamilies(pointSets: readonly Point[][], pageRadius: number): LineFamily[] {
-  const pairs = sampleEvenly(pointSets.flatMap(collectPairs), MAX_PAIR_COUNT);
+export function fitLineFamilies(
+  pointSets: readonly Point[][],
+  pageRadius: number,
+  maxPairCount: number,
+): LineFamily[] {
+  const pairs = sampleEvenly(pointSets.flatMap(collectPairs), maxPairCount);
   if (pairs.length === 0) return [UNTILTED_LINES];
   const families = findBestFamilyBySlope(pairs, pageRadius);
   const peaks = families.filter(

@@ -9,6 +9,10 @@ interface PhraseEnd {
   lastWord: Word;
 }
 
+export function getPhraseText(phrase: readonly Word[]): string {
+  return phrase.map(({ text }) => text).join(' ');
+}
+
 /** Groups the words that are one space apart on a row, each group from left to right. */
 export function groupPhrases(words: readonly Word[]): Word[][] {
   const phrases: Word[][] = [];

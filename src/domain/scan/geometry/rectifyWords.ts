@@ -21,6 +21,8 @@ const MIN_ELONGATED_WORD_LENGTH = 3;
 const MAX_HEIGHT_IN_CHARACTERS = 2;
 const MAX_ROW_FIT_WORDS = 110;
 const MAX_COLUMN_FIT_WORDS = 60;
+const MAX_ROW_PAIR_COUNT = 1500;
+const MAX_COLUMN_PAIR_COUNT = 600;
 const MAX_ROW_HYPOTHESES = 3;
 // Each hypothesis costs one read of every word, so a crowded page gets fewer.
 const MAX_TOTAL_HYPOTHESIS_WORDS = 750;
@@ -104,7 +106,7 @@ function correctPerspective(words: readonly Word[]): RectifiedPage[] {
   const columnPointSets = [(word: Word) => word.left, getCenterX].map((getX) =>
     columnWords.map((word) => ({ along: word.y - centerY, across: getX(word) - centerX })),
   );
-  const [columns = UNTILTED_LINES] = fitLineFamilies(columnPointSets, radius);
+  const [columns = UNTILTED_LINES] = fitLineFamilies(columnPointSets, radius, MAX_COLUMN_PAIR_COUNT);
 
   const projectWord = (word: Word, rows: LineFamily): Word => ({
     text: word.text,
@@ -113,7 +115,7 @@ function correctPerspective(words: readonly Word[]): RectifiedPage[] {
     right: getLineOffset(columns, word.y - centerY, word.right - centerX),
     y: getLineOffset(rows, getCenterX(word) - centerX, word.y - centerY),
   });
-  return fitLineFamilies([rowPoints], radius)
+  return fitLineFamilies([rowPoints], radius, MAX_ROW_PAIR_COUNT)
     .filter(({ support }) => support >= MIN_ROW_SUPPORT)
     .slice(0, Math.min(MAX_ROW_HYPOTHESES, Math.ceil(MAX_TOTAL_HYPOTHESIS_WORDS / words.length)))
     .map((rows) => ({ words: words.map((word) => projectWord(word, rows)), support: rows.support }));

@@ -56,13 +56,14 @@ function matchPanelsByHeaders(
   const headersAbove = new Map<Panel, ChannelItem>();
   for (const panel of panels) {
     const sideHeaders = findHeadersBeside(page, panel, panels);
-    const isBeside = sideHeaders.length > 0;
-    const header = findUnanimousHeader(
-      isBeside ? sideHeaders : findHeadersAbove(page, panel, getHeaderExtent(panel, panels), rowPitch),
+    const headerAbove = findUnanimousHeader(
+      findHeadersAbove(page, panel, getHeaderExtent(panel, panels), rowPitch),
     );
+    const header = sideHeaders.length > 0 ? findUnanimousHeader(sideHeaders) : headerAbove;
     if (!header) continue;
-    matches.set(panel, { header, doubts: [] });
-    if (!isBeside) headersAbove.set(panel, header);
+    const isDisputed = headerAbove?.token.channel && headerAbove.token.channel !== header.token.channel;
+    matches.set(panel, { header, doubts: isDisputed ? [createBlockingDoubt('channelUncertain')] : [] });
+    if (header === headerAbove) headersAbove.set(panel, header);
   }
   for (const panel of findDoubtfulPanels(page, panels, headersAbove, rowPitch)) {
     matches.get(panel)?.doubts.push(createBlockingDoubt('channelUncertain'));

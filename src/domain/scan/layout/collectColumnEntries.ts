@@ -1,5 +1,6 @@
-import { takeWhile } from '../collections';
+import { getShare, takeWhile } from '../collections';
 import { getHorizontalGap, groupColumns, mergeExtents, ROW_TOLERANCE, type Extent } from '../geometry/extent';
+import { MISREAD_PERCENT_SIGN } from '../text/token';
 import { isAxisNumber } from './isAxisNumber';
 import { matchColumns } from './matchColumns';
 import {
@@ -34,7 +35,7 @@ interface Candidate extends Extent {
   rowChannel: ChannelItem | undefined;
 }
 
-const MAX_LABEL_TO_VALUE_DISTANCE = 4;
+export const MAX_LABEL_TO_VALUE_DISTANCE = 4;
 const MAX_SECTION_ROWS = 5.5;
 const MAX_QUALIFIER_GAP = 1.5;
 // A number this much nearer the label under it than the label over it may belong to the lower one.
@@ -46,6 +47,12 @@ function createHeading(page: Page, label: LabelItem): Heading {
   const units =
     next?.token.kind === 'unit' && getHorizontalGap(label, next) < MAX_QUALIFIER_GAP ? [next] : [];
   return { label, units, ...mergeExtents([label, ...units]) };
+}
+
+function isInUnitRow(page: Page, number: NumberItem): boolean {
+  if (number.token.digits !== MISREAD_PERCENT_SIGN) return false;
+  const { before, after } = getRowNeighbors(page, number);
+  return getShare([number, ...before, ...after], ({ token }) => token.kind === 'unit') >= 0.5;
 }
 
 function createCandidate(page: Page, number: NumberItem): Candidate {
@@ -99,7 +106,7 @@ export function collectColumnEntries(
   const isDirectlyBelow = ({ y }: NumberItem) =>
     y - top < MAX_LABEL_TO_VALUE_DISTANCE && bottom - y > MIN_DISTANCE_RATIO * (y - top);
   const candidates = sliceBand(page.numbers, top + ROW_TOLERANCE, bottom - ROW_TOLERANCE)
-    .filter((number) => !isReference(number) && !isAxisNumber(page, number))
+    .filter((number) => !isReference(number) && !isAxisNumber(page, number) && !isInUnitRow(page, number))
     .map((number) => createCandidate(page, number))
     .filter(({ number, rowChannel }) => rowChannel !== undefined || isDirectlyBelow(number));
   const firstRowY = candidates[0]?.number.y;

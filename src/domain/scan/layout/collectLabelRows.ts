@@ -82,9 +82,19 @@ function holdsResults({ cells }: Column<Item>): boolean {
   );
 }
 
-function selectResultColumns(columns: readonly Column<Item>[], itemsAbove: readonly Item[]): Column<Item>[] {
+/** `High` and `Low` after a number are flags, not headings. */
+function findReferenceHeadings(page: Page, block: LabelGroup, rowPitch: number): Item[] {
+  return sliceBand(page.items, block.top - MAX_HEADING_DISTANCE * rowPitch, block.top - ROW_TOLERANCE).filter(
+    (item) => item.token.kind === 'referenceHeading' && !getRowNeighbors(page, item).before.some(isNumber),
+  );
+}
+
+function selectResultColumns(
+  columns: readonly Column<Item>[],
+  referenceHeadings: readonly Item[],
+): Column<Item>[] {
   const hasReferenceHeading = (column: Column<Item>) =>
-    itemsAbove.some((item) => item.token.kind === 'referenceHeading' && getHorizontalGap(item, column) < 0);
+    referenceHeadings.some((heading) => getHorizontalGap(heading, column) < 0);
   const numberColumns = columns.filter(holdsResults);
   // `Min` reads as the unit of time, so a column of lower limits is known by the `Max` column after it.
   const holdsLowerLimits = (index: number) =>
@@ -101,13 +111,9 @@ export function collectLabelRows(page: Page, block: LabelGroup, layout: LabelLay
   const cells = rows.flatMap(({ items }) =>
     items.filter((item) => isNumber(item) || isReference(item) || item.token.kind === 'unit'),
   );
-  const itemsAbove = sliceBand(
-    page.items,
-    block.top - MAX_HEADING_DISTANCE * layout.rowPitch,
-    block.top - ROW_TOLERANCE,
-  );
+  const referenceHeadings = findReferenceHeadings(page, block, layout.rowPitch);
   const resultCells = new Set(
-    selectResultColumns(groupColumns(cells), itemsAbove).flatMap((column) => column.cells),
+    selectResultColumns(groupColumns(cells), referenceHeadings).flatMap((column) => column.cells),
   );
   return rows.map((row) => ({
     ...row,

@@ -1,9 +1,11 @@
-import { sortBy } from '../collections';
-import { groupPhrases } from '../geometry/groupPhrases';
+import { getPhraseText, groupPhrases } from '../geometry/groupPhrases';
 import type { Word } from '../geometry/rectifyWords';
 import type { TokenSpan } from '../text/token';
+import type { Tokenizer } from '../text/tokenizeText';
+import { alignCenteredNames } from './alignCenteredNames';
+import { joinWrappedNames } from './joinWrappedNames';
 import { findRedundantLabels, mergePhraseLabels } from './mergeLabels';
-import { isChannel, isLabel, isNumber, type Item, type Page } from './page';
+import { indexItems, type Item, type Page } from './page';
 
 /** The word that holds the character at `offset` of the phrase's text, and that character's left edge. */
 function locateOffset(phrase: readonly Word[], offset: number): { word: Word; x: number } {
@@ -22,22 +24,12 @@ function createItem(phrase: readonly Word[], { token, start, end }: TokenSpan): 
   return { token, left, right: locateOffset(phrase, end).x, y: word.y, box: word.box };
 }
 
-function indexItems(items: Item[]): Page {
-  return {
-    items,
-    channels: items.filter(isChannel),
-    labels: items.filter(isLabel),
-    numbers: items.filter(isNumber),
-  };
-}
-
 /** Tokenizes `words` by phrase, so that a name or a range is one item however it was split into words. */
-export function createPage(words: readonly Word[], tokenize: (text: string) => TokenSpan[]): Page {
-  const items = groupPhrases(words).flatMap((phrase) => {
-    const spans = tokenize(phrase.map(({ text }) => text).join(' '));
-    return mergePhraseLabels(spans.map((span) => createItem(phrase, span)));
-  });
-  const page = indexItems(sortBy(items, ({ y }) => y));
+export function createPage(words: readonly Word[], tokenize: Tokenizer): Page {
+  const items = joinWrappedNames(groupPhrases(words), tokenize).flatMap((phrase) =>
+    mergePhraseLabels(tokenize(getPhraseText(phrase)).map((span) => createItem(phrase, span))),
+  );
+  const page = alignCenteredNames(indexItems(items));
   const redundantLabels = findRedundantLabels(page);
   return redundantLabels.size === 0
     ? page

@@ -1,4 +1,4 @@
-import { splitWhere } from '../collections';
+import { sortBy, splitWhere } from '../collections';
 import { isSameRow, ROW_TOLERANCE, type Position } from '../geometry/extent';
 import type { BoundingBox } from '../scanTypes';
 import type { ChannelToken, LabelToken, NumberToken, Token } from '../text/token';
@@ -33,6 +33,16 @@ export function isLabel(item: Item): item is LabelItem {
 
 export function isNumber(item: Item): item is NumberItem {
   return item.token.kind === 'number';
+}
+
+export function indexItems(unorderedItems: readonly Item[]): Page {
+  const items = sortBy(unorderedItems, ({ y }) => y);
+  return {
+    items,
+    channels: items.filter(isChannel),
+    labels: items.filter(isLabel),
+    numbers: items.filter(isNumber),
+  };
 }
 
 function findFirstIndexBelow(items: readonly Position[], y: number): number {

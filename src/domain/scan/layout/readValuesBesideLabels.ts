@@ -2,13 +2,14 @@ import { getMedian } from '../collections';
 import { groupColumns, mergeExtents, type Extent } from '../geometry/extent';
 import { assignChannels } from './assignChannels';
 import { collectLabelRows, type LabelRow } from './collectLabelRows';
+import { hasOnlyReferenceRows } from './detectReferencePage';
 import { findHeadersAbove, spansHeader } from './findPanelHeaders';
 import { findPanels, type Panel } from './findPanels';
 import type { LabelLayout } from './groupLabels';
 import { matchColumns } from './matchColumns';
 import type { ChannelItem, LabelItem, Page } from './page';
 import { createBlockingDoubt, createReadings, isReference, type Reading } from './reading';
-import { doubtDistantValues, listsThresholds } from './reviewRowValues';
+import { doubtDistantValues } from './reviewRowValues';
 import { createRowCell, selectRowValues, type RowValues } from './selectRowValues';
 
 // The assumed width of a panel whose values are all blank.
@@ -69,7 +70,7 @@ export function readValuesBesideLabels(
   rowChannels: ReadonlyMap<LabelItem, ChannelItem>,
 ): Reading[] {
   const rowsByBlock = layout.blocks.map((block) => collectLabelRows(page, block, layout));
-  if (listsThresholds(rowsByBlock.flat())) return [];
+  if (hasOnlyReferenceRows(rowsByBlock.flat())) return [];
   const valuesByBlock = rowsByBlock.map(selectRowValues);
   doubtDistantValues(valuesByBlock);
 

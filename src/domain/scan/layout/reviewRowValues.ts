@@ -1,23 +1,12 @@
 import { getMedian } from '../collections';
 import { getHorizontalGap } from '../geometry/extent';
 import { followsLabel, type LabelRow } from './collectLabelRows';
-import { createBlockingDoubt, isReference, type Cell } from './reading';
+import { createBlockingDoubt, type Cell } from './reading';
 import type { RowValues } from './selectRowValues';
 
-const MIN_THRESHOLD_COUNT = 2;
-const MIN_THRESHOLDS_PER_VALUE = 1.5;
 const MIN_COLUMN_CELL_COUNT = 3;
 // Relative to the page's median distance from a label to its value.
 const MAX_VALUE_DISTANCE = 1.4;
-
-/** On a page of thresholds, such as a protocol, a plain number is a threshold whose sign was not read. */
-export function listsThresholds(rows: readonly LabelRow[]): boolean {
-  const thresholdCount = rows.filter(
-    ({ items, numbers }) => numbers.length === 0 && items.some(isReference),
-  ).length;
-  const valueCount = rows.filter(({ numbers }) => numbers.length > 0).length;
-  return thresholdCount >= MIN_THRESHOLD_COUNT && thresholdCount >= MIN_THRESHOLDS_PER_VALUE * valueCount;
-}
 
 /**
  * Unticks each value that is unusually far from its label and in no full column of its block: the label's

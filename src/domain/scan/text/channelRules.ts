@@ -29,6 +29,10 @@ function createMisreadToken([, name = '']: RegExpExecArray): ChannelToken {
 }
 
 export const CHANNEL_RULES: TokenRule[] = [
+  // `INTEM with heparinase` describes HEPTEM.
+  createRule(`(?:ex|in)tem_(?:\\+|with|plus|con|avec)_(?:aprot|hepar|c[iy]toc|tranex)[a-z]*`, {
+    kind: 'ignored',
+  }),
   createRule(`${ANY_CHANNEL}(?:_(?:[,/+&]|and|y|et|vs)_${ANY_CHANNEL})+`, UNSUPPORTED_CHANNEL),
   ...CHANNELS.map((channel) =>
     createRule(`${channel.slice(0, -3)}[- ]?tem${REAGENT_SUFFIX}`, {

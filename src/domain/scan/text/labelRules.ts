@@ -18,7 +18,8 @@ const MAXIMUM = 'max(?:imum|imale?|ima|\\.)?';
 const FIRMNESS = `(?:clot_)?(?:firmness|firmeza|fermete)${CLOT}`;
 const AMPLITUDE = `(?:(?:clot_)?amplitude?${CLOT}|${FIRMNESS})`;
 const LYSIS = '(?:clot_)?(?:lysis|lisis|lyse)';
-const AT = '(?:at|after|apres|a_los|tras|a|@)?';
+// `à` is often read as 4.
+const AT = '(?:at|after|apres|a_los|tras|a|@|4(?= ))?';
 const MINUTES = "(?:min(?:ut[eo]s?)?\\.?|mn|')";
 const AFTER_CT = `(?:_(?:after|post|apres|tras|despues)_(?:del|de|el|le)?_(?:ct|tc))?`;
 

@@ -30,6 +30,9 @@ export interface NumberToken {
   isBound: boolean;
 }
 
+/** Recognizers often read `%` as these digits. */
+export const MISREAD_PERCENT_SIGN = '96';
+
 interface UnitToken {
   kind: 'unit';
   unit: Unit;
@@ -40,9 +43,8 @@ interface PlainToken {
     | 'range'
     | 'blank'
     | 'asterisk'
-    // The heading of a column of reference limits.
+    // The heading of a column of reference limits or of earlier results.
     | 'referenceHeading'
-
     // The name of something other than a parameter (`ST:`, `Patient:`); what follows is not a result.
     | 'caption'
     // Dates, flags and punctuation.

@@ -1,11 +1,15 @@
+import { CHANNELS } from '../../entities/channel';
 import { CHANNEL_RULES } from './channelRules';
 import { LABEL_RULES } from './labelRules';
-import type { Token, TokenSpan } from './token';
+import { MISREAD_PERCENT_SIGN, type Token, type TokenSpan } from './token';
 import { NUMERIC_RULES, SYMBOL_RULES } from './valueRules';
 
 const RULES = [...NUMERIC_RULES, ...CHANNEL_RULES, ...LABEL_RULES, ...SYMBOL_RULES];
 const LETTER_PATTERN = /[a-z]/i;
-const UNKNOWN_WORD_PATTERN = /[a-z0-9]+|[^]/iy;
+// An unknown word ends where a channel name is joined to it, as in `ROTEMEXTEM`.
+const UNKNOWN_WORD_PATTERN = new RegExp(`[a-z0-9]+?(?=${CHANNELS.join('|')}|[^a-z0-9]|$)|[^]`, 'iy');
+// The last capital of a name and the start of a word that is joined to it, as in `EXTEMClot`.
+const CASE_CHANGE_PATTERN = /^[A-Z]{1,2}[a-z]/;
 const MIN_NAME_LENGTH = 5;
 // Bounds the lookahead through a joined word such as `73sCTEXTEM`.
 const MAX_JOINED_TOKENS = 4;
@@ -35,6 +39,8 @@ function isName({ token, start, end }: TokenSpan): boolean {
  */
 function hasValidEnd(text: string, span: TokenSpan, previous: Token | undefined, depth: number): boolean {
   if (!isLetterAt(text, span.end - 1) || !isLetterAt(text, span.end)) return true;
+  const isExactChannel = span.token.kind === 'channel' && !span.token.isMisread;
+  if (isExactChannel && CASE_CHANGE_PATTERN.test(text.slice(span.end - 1))) return true;
   const next = depth < MAX_JOINED_TOKENS ? matchToken(text, span.end, span.token, depth + 1) : null;
   if (!next) return false;
   if (isName(span) || isName(next)) return next.token.kind !== 'caption' || span.token.kind !== 'unit';
@@ -65,8 +71,9 @@ function appendSpan(spans: TokenSpan[], span: TokenSpan): void {
   const { token } = span;
   const last = spans[spans.length - 1];
   if (last?.token.kind === 'number' && last.token.unit === null) {
-    if (token.kind === 'unit') {
-      last.token = { ...last.token, unit: token.unit };
+    const isPercentSign = token.kind === 'number' && token.digits === MISREAD_PERCENT_SIGN && !token.isBound;
+    if (token.kind === 'unit' || isPercentSign) {
+      last.token = { ...last.token, unit: token.kind === 'unit' ? token.unit : '%' };
       last.end = span.end;
       return;
     }
@@ -96,8 +103,10 @@ export function tokenizeText(text: string): TokenSpan[] {
   return spans;
 }
 
+export type Tokenizer = typeof tokenizeText;
+
 /** `tokenizeText` with a cache, for the several candidate geometries of one page. */
-export function createCachedTokenizer(): typeof tokenizeText {
+export function createCachedTokenizer(): Tokenizer {
   const spansByText = new Map<string, TokenSpan[]>();
   return (text) => {
     const spans = spansByText.get(text) ?? tokenizeText(text);

@@ -8,6 +8,9 @@ const UNIT = `${OTHER_UNITS}|${SECONDS}|${MILLIMETRES}|%`;
 const FLAG = '(?:hh?|ll?|b|[↑↓▲▼!])';
 const COMPARISON =
   '(?:[<>≤≥«»‹›]=?|(?:above|below|over|under|(?:more|less|greater)_than|up_to|hasta|(?:mayor|menor|superi(?:or|eure?)|inferi(?:or|eure?)|plus|moins|mas|menos)_(?:de|que|a)))';
+const LIMIT_HEADING =
+  'ref(?:eren[a-z]*)?|rango|range|norm(?:al|ale|e)s?|usuelles|limite?s?|lower|upper|max|target|high|low|alto|bajo|haut|bas';
+const EARLIER_RESULT_HEADING = 'previo(?:us|s)?|prior|anteri(?:orites?|or(?:es)?|eure?s?)|precedente?s?';
 const DASH = '[-~]';
 const UNDERSCORE = '\\x5f';
 
@@ -35,9 +38,11 @@ export const NUMERIC_RULES: TokenRule[] = [
     kind: 'ignored',
   }),
   createRule(`${COMPARISON}_(${NUMBER})`, ([, digits = '']) => createNumber(digits, { isBound: true })),
-  createRule(`[[({]?_${NUMBER}_(?:(?:s|mm|%)(?=-\\d))?(?:(?:${DASH}_)+|\\.{2,3}_|(?:to|a) )${NUMBER}`, {
+  createRule(`[[({]?_${NUMBER}_(?:(?:s|mm|%)(?=-\\d))?(?:(?:${DASH}_)+|\\.{2,3}_|to_|a )${NUMBER}`, {
     kind: 'range',
   }),
+  // Case-sensitive, because `38a79` is a range and `61A10` is a value and a label.
+  createRule(`[[({]?_${NUMBER}_a${NUMBER}`, { kind: 'range' }, ''),
   // What remains of a range when one limit or the dash was not read.
   createRule(`[[({]_${NUMBER}(?: ${NUMBER})?|${NUMBER}(?:_[\\])}]|_${DASH}+$)|^${DASH}+_${NUMBER}`, {
     kind: 'range',
@@ -54,10 +59,8 @@ export const SYMBOL_RULES: TokenRule[] = [
   createRule(`(?:-|${UNDERSCORE}){1,4}_(?:s|mm|%)|-{2,4}(?!-)|n/[ad]`, { kind: 'blank' }),
   createRule(UNIT, ([text]) => ({ kind: 'unit', unit: parseUnit(text) })),
   createRule('\\*+', { kind: 'asterisk' }),
-  createRule('ref(?:eren[a-z]*)?|rango|range|norm(?:al|ale|e)s?|usuelles|limite?s?|lower|upper|max|target', {
-    kind: 'referenceHeading',
-  }),
-  createRule(`${FLAG}|high|low|alto|bajo|haut|bas|result(?:ado|at)?|value|valor|valeur`, { kind: 'ignored' }),
+  createRule(`${LIMIT_HEADING}|${EARLIER_RESULT_HEADING}`, { kind: 'referenceHeading' }),
+  createRule(`${FLAG}|result(?:ado|at)?|value|valor|valeur`, { kind: 'ignored' }),
   createRule('[sr]t|[a-z]{2,}(?=:)', { kind: 'caption' }),
   createRule('-{5,}|[^a-z0-9]', { kind: 'ignored' }),
 ];
