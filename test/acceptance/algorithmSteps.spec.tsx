@@ -7,9 +7,6 @@ import { setDevice } from '../fakes/fakeDevice';
 import { getNodeText, layOutChart, tapNode } from '../support/algorithmDriver';
 import { interpretValues, launchApp, openTab, pressButton, selectOption } from '../support/appDriver';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function openChart(options) {
   await launchApp(options);
   await openTab('Algorithm');

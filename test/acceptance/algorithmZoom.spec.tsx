@@ -20,9 +20,6 @@ import { launchApp, openTab, pressButton } from '../support/appDriver';
 
 const WHOLE_CHART = { scale: 1, x: 0, y: 0 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('on the Algorithm tab', () => {
   beforeEach(async () => {
     await launchApp();

@@ -33,13 +33,11 @@ function countDraftWrites() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 10, 9, 41) });
+  jest.setSystemTime(new Date(2027, 0, 10, 9, 41));
   AppState.addEventListener.mockClear();
   ({ storage } = await launchApp());
   await typeValues({ weightKg: '70', 'INTEM.ct': '205', 'FIBTEM.a5': '7,5' });
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('draft recovery: a restart restores the values as typed, with their cards open', async () => {
   await relaunchAfter(MINUTE_MS);

@@ -9,9 +9,6 @@ import { FakeAsyncStorage } from '../fakes/FakeAsyncStorage';
 import { setDevice } from '../fakes/fakeDevice';
 import { interpretValues, launchApp, openTab, pressButton, selectOption } from '../support/appDriver';
 
-// A tab change sets a timer, which would otherwise update the navigator outside act().
-jest.useFakeTimers();
-
 async function openGuidePage(name, { protocol = {}, preferences = {} } = {}) {
   const storage = new FakeAsyncStorage();
   const repositories = createRepositories(storage);

@@ -13,7 +13,7 @@ import {
   searchLabel,
 } from '../support/historyDriver';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 14, 12, 0) }));
+beforeEach(() => jest.setSystemTime(new Date(2026, 2, 14, 12, 0)));
 
 test('acceptance check 8: a saved interpretation survives a restart, reopens, and is deleted', async () => {
   const { storage } = await launchApp();

@@ -16,8 +16,6 @@ import {
   listRowLabels,
 } from '../support/historyDriver';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function swipeRowOpen(rowIndex) {
   await fireEvent(screen.getAllByTestId('history-record')[rowIndex], 'swipeableWillOpen');
 }

@@ -2,9 +2,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createHttpConnectivity } from '../../src/adapters/links/createHttpConnectivity';
 import { interpretValues, launchApp, openTab, pressButton } from '../support/appDriver';
 
-// A tab change sets a timer, which would otherwise update the navigator outside act().
-jest.useFakeTimers();
-
 const NICE_URL = 'https://www.nice.org.uk/guidance/htg348';
 const NETWORK_API_NAMES = ['fetch', 'XMLHttpRequest', 'WebSocket'];
 

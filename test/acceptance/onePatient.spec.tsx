@@ -31,8 +31,6 @@ function queryPatientQuestion() {
   return screen.queryByRole('heading', { name: 'Same patient?' });
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('Save', () => {
   test('is one setItem', async () => {
     const { storage } = await launchAndSaveFirstPatient();
@@ -72,6 +70,7 @@ describe('Save', () => {
     const { services } = await launchAndSaveFirstPatient();
     await pressButton('Back');
     await pressButton(/^New patient/);
+    await advanceTime(MINUTE_MS);
     await interpretValues({ label: 'Bed 2', 'FIBTEM.a5': '6' });
     await saveResult();
     expect((await readRecords(services)).map(({ label, weightKg }) => [label, weightKg])).toEqual([
@@ -92,6 +91,7 @@ describe('Save', () => {
     await act(() => void screen.getByRole('button', { name: 'Save' }).props.onClick({ nativeEvent: {} }));
     await pressButton('Back');
     await pressButton('New case');
+    await advanceTime(MINUTE_MS);
     await interpretValues({ label: 'Bed 2', 'FIBTEM.a5': '6' });
     await act(() => releaseWrite());
     await saveResult();
@@ -150,7 +150,6 @@ describe('the patient question', () => {
   });
 
   test('is asked once the values have been untouched for 15 minutes', async () => {
-    jest.useFakeTimers();
     await launchApp();
     await typeValues(FIRST_PATIENT);
     await advanceTime(14 * MINUTE_MS);
@@ -160,7 +159,6 @@ describe('the patient question', () => {
   });
 
   test('is not asked about an empty form', async () => {
-    jest.useFakeTimers();
     await launchApp();
     await advanceTime(20 * MINUTE_MS);
     expect(getField('weightKg')).toBeOnTheScreen();

@@ -5,9 +5,6 @@ import { PRACTICE_CASES } from '../../src/config/practiceCases';
 import { FakeAsyncStorage } from '../fakes/FakeAsyncStorage';
 import { getField, launchApp, openTab, pressButton, typeValues } from '../support/appDriver';
 
-// A tab change sets a timer, which would otherwise update the navigator outside act().
-jest.useFakeTimers();
-
 async function openPracticeList() {
   await openTab('Guide');
   await pressButton(/Practice cases/);

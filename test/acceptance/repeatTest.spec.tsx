@@ -35,13 +35,10 @@ async function interpretRepeat(values) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   app = await launchApp();
   await selectOption('Trauma');
   await interpretValues(FIRST_TEST);
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('repeat test: saves the current result', async () => {
   await repeatTest();

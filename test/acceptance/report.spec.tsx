@@ -32,7 +32,6 @@ function getImageSource() {
 }
 
 afterEach(() => {
-  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 
@@ -112,7 +111,7 @@ test('report: expired images are deleted at launch', async () => {
 });
 
 test('report: the text summary is a complete handover', async () => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 10, 9, 41) });
+  jest.setSystemTime(new Date(2027, 0, 10, 9, 41));
   expect(await shareSummary(MAIN_CASE)).toBe(`Thromboelastometry report
 Bed 4 · 10 Jan 2027, 09:41
 Trauma · 70 kg · Adult ranges

@@ -12,9 +12,6 @@ import {
 
 const NO_VALUES_MESSAGE = 'No values found; try better light or enter manually';
 
-// With real timers, the tab navigator's transition timer can fire outside act().
-jest.useFakeTimers();
-
 async function launchWithoutPermission({ isGrantedOnRequest = false } = {}) {
   const { services } = await launchApp();
   services.camera.hasPermission.mockResolvedValue(false);

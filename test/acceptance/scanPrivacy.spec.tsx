@@ -9,9 +9,6 @@ import {
   takePhoto,
 } from '../support/scanDriver';
 
-// With real timers, the tab navigator's transition timer can fire outside act().
-jest.useFakeTimers();
-
 test('only the upright copy is recognized and kept for the review', async () => {
   const { photoFiles, textRecognizer } = await launchIntoReview();
   const uprightUri = 'file:///cache/ImageManipulator/2.jpg';

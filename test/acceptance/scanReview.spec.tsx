@@ -14,9 +14,6 @@ import {
 
 const PRINTED_RECOGNITION = typesetLines(['EXTEM C', 'CT :  96 s', 'A5 :  24 mm', 'ML : 12* %']);
 
-// With real timers, the tab navigator's transition timer can fire outside act().
-jest.useFakeTimers();
-
 describe('rows', () => {
   test.each([
     ['EXTEM CT', 'EXTEM CT, seconds, Clear', true],

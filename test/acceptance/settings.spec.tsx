@@ -25,8 +25,6 @@ const FRENCH_TITLES_BY_TAB = {
   Réglages: 'Réglages',
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 async function expectFrenchDarkTabs() {
   for (const [tabName, title] of Object.entries(FRENCH_TITLES_BY_TAB)) {
     await openTab(tabName);

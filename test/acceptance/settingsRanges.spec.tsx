@@ -9,7 +9,6 @@ const backHandlerSpy = jest.spyOn(BackHandler, 'addEventListener');
 let storage;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   ({ storage } = await launchApp());
   await openRangeEditor();
 });

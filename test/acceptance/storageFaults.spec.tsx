@@ -20,8 +20,6 @@ import { getLimitField, openRangeEditor, typeLimit } from '../support/settingsDr
 
 const UNREADABLE_KEY = 'clotline:record:2026-03-14T09:59:30.000Z:unreadable';
 
-beforeEach(() => jest.useFakeTimers());
-
 async function openHistory(storage) {
   await launchApp({ storage });
   await openTab('History');

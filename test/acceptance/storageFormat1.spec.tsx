@@ -7,7 +7,7 @@ import { listRowLabels, openRecord } from '../support/historyDriver';
 const EDITED_SET_LABEL = '🩸 Bed "7" l\'aile \\ %{dose} <b>';
 
 // Ten minutes after the dump's draft was typed. The dump's language is French.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-10T03:31:00Z') }));
+beforeEach(() => jest.setSystemTime(new Date('2027-01-10T03:31:00Z')));
 
 function launchOnDump() {
   return launchApp({ storage: new FakeAsyncStorage({ entries: format1Dump }) });

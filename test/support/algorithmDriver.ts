@@ -38,7 +38,7 @@ export function waitForAnimation() {
   return advanceTime(SETTLE_DURATION_MS);
 }
 
-/** Leaves the fingers down, and returns the gesture's controller. Needs `jest.useFakeTimers()`. */
+/** Leaves the fingers down, and returns the gesture's controller. */
 export async function startGesture(name, startEvent, updateEvents = []) {
   const gesture = createGestureController(`chart-${name}`);
   await act(() => {

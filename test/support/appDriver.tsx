@@ -57,7 +57,6 @@ export async function interpretValues(textsByFieldKey) {
   await fireEvent.press(screen.getByTestId('interpret-button'));
 }
 
-/** Needs `jest.useFakeTimers()`. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -6,6 +6,8 @@ import { createHttpConnectivity } from '../createHttpConnectivity';
 // jest-expo installs Expo's fetch over a stub of its native module, so take Node's from outside the sandbox.
 Object.assign(globalThis, runInThisContext('({ fetch, AbortController })'));
 
+jest.useRealTimers();
+
 const SHORT_TIMEOUT_MS = 100;
 const LONG_TIMEOUT_MS = 60_000;
 

@@ -17,12 +17,9 @@ async function shareImage() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   const imageDirectory = new Directory(Paths.cache, 'reports');
   if (imageDirectory.exists) imageDirectory.delete();
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('shares the captured bytes as a PNG file with the given name', async () => {
   const imageFile = await shareImage();

@@ -14,6 +14,9 @@ import {
 } from '../historyThunks';
 import { recordSaved } from '../recordActions';
 
+// Background batches yield through setTimeout.
+jest.useRealTimers();
+
 const LABELS = createBedLabels(100);
 const RECORDS = createRecords(LABELS);
 const SECOND_BATCH_RECORD = RECORDS[FIRST_PAGE_RECORD_COUNT + 1];
