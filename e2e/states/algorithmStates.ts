@@ -24,7 +24,7 @@ export const ALGORITHM_STATES: ScreenState[] = [
     name: 'algorithm-zoomed',
     async open(app) {
       await openAlgorithm(app);
-      await app.pressButton(app.t('algorithm.zoom.in'));
+      await app.pressButton(app.t('common.zoom.in'));
       await app.waitForText('2×');
     },
   },

@@ -45,7 +45,7 @@ export const SCAN_STATES: ScreenState[] = [
   createState('photo-zoomed', 'doubtful', async (app) => {
     await openReview(app);
     await app.pressButton(app.t('scan.photo.open'));
-    await app.pressButton(app.t('algorithm.zoom.in'));
+    await app.pressButton(app.t('common.zoom.in'));
   }),
   createState('nothing-found', 'empty', (app) => takePhoto(app, app.t('scan.noValues'))),
   createState('other-analyzer', 'teg', (app) =>

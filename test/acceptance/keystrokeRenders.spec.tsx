@@ -1,12 +1,12 @@
 import { fireEvent } from '@testing-library/react-native';
 import { FormField } from '../../src/presentation/components/keypad/FormField';
-import { ChannelCardHeader } from '../../src/presentation/screens/entry/ChannelCardHeader';
+import { CollapsibleChannelCard } from '../../src/presentation/components/CollapsibleChannelCard';
 import { getField, launchApp, typeValues } from '../support/appDriver';
 
-// Both components still render. The header renders exactly when its card does.
-jest.mock('../../src/presentation/screens/entry/ChannelCardHeader', () => ({
-  ChannelCardHeader: jest.fn(
-    jest.requireActual('../../src/presentation/screens/entry/ChannelCardHeader').ChannelCardHeader,
+// Both components still render. The mocks only count their calls.
+jest.mock('../../src/presentation/components/CollapsibleChannelCard', () => ({
+  CollapsibleChannelCard: jest.fn(
+    jest.requireActual('../../src/presentation/components/CollapsibleChannelCard').CollapsibleChannelCard,
   ),
 }));
 jest.mock('../../src/presentation/components/keypad/FormField', () => ({
@@ -14,13 +14,13 @@ jest.mock('../../src/presentation/components/keypad/FormField', () => ({
 }));
 
 async function typeKeystroke(fieldKey, text) {
-  ChannelCardHeader.mockClear();
+  CollapsibleChannelCard.mockClear();
   FormField.mockClear();
   await fireEvent.changeText(getField(fieldKey), text);
 }
 
 function listRenderedCards() {
-  return ChannelCardHeader.mock.calls.map(([props]) => props.result.channel);
+  return CollapsibleChannelCard.mock.calls.map(([props]) => props.channel);
 }
 
 beforeEach(() => launchApp());

@@ -22,7 +22,8 @@ export type StackParams = {
   CasePath: { interpretation: Interpretation };
   Scan: undefined;
   GuideTests: undefined;
-  GuidePattern: { code: FindingCode };
+  /** Opens on the set that is active in Settings unless `rangeSetId` is given. */
+  GuidePattern: { code: FindingCode; rangeSetId?: RangeSetId };
   GuideFibrinogen: undefined;
   GuideEvidence: undefined;
   PracticeList: undefined;

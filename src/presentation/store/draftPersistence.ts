@@ -5,6 +5,7 @@ import type { AppStore, AppThunk, RootState } from './createAppStore';
 import { selectForm, selectHasUnsavedEntry } from './entrySelectors';
 import { draftRestored, draftSaveSettled } from './entrySlice';
 import { checkEntryAge } from './entryThunks';
+import { isFulfilled } from './isFulfilled';
 
 const DRAFT_SAVE_DELAY_MS = 400;
 
@@ -47,12 +48,9 @@ export function startDraftPersistence(
   async function writeDraft() {
     cancelTimer();
     isStored = true;
-    try {
-      await (draft ? repository.save(draft) : repository.remove());
-    } catch {
-      isStored = false;
-    }
-    store.dispatch(draftSaveSettled(isStored || draft === null));
+    const isWritten = await isFulfilled(draft ? repository.save(draft) : repository.remove());
+    if (!isWritten) isStored = false;
+    store.dispatch(draftSaveSettled(isWritten || draft === null));
   }
 
   const unsubscribe = store.subscribe(() => {

@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { getCurveExtent } from '../../domain/curve/curvePath';
 import type { Interpretation } from '../../domain/entities/interpretation';
 import type { RangeSet } from '../../domain/entities/rangeSet';
@@ -14,7 +15,12 @@ import { selectDoseConstants, selectPreferences, selectRangeSet } from './settin
 
 export const selectForm = (state: RootState) => state.entry.form;
 
-export const selectParsedForm = createSelector([selectForm], parseEntryForm);
+export const selectParsedForm = createSelector(
+  [(state: RootState) => selectForm(state).weightText, (state: RootState) => selectForm(state).fieldTexts],
+  (weightText, fieldTexts) => parseEntryForm({ weightText, fieldTexts }),
+  // The default memoizer would retain one result for each text ever typed.
+  { memoize: lruMemoize },
+);
 
 export const selectEntryCurveExtent = createSelector([selectParsedForm], ({ channels }) =>
   getCurveExtent(channels),
@@ -55,11 +61,24 @@ export const selectTypoPrompts = createSelector(
     findTypoPrompts({ weightKg, context, channels, rangeSet }),
 );
 
+/** Leaves out what Save changes, so that saving does not evaluate the form again. */
+const selectResultDetails = createSelector(
+  [selectForm],
+  ({ label, context, source, earlierTestIds, fibrinogenTargetIncreaseMm }) => ({
+    label,
+    context,
+    source,
+    earlierTestIds,
+    fibrinogenTargetIncreaseMm,
+  }),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 /** The result of the form since Interpret; `null` before that, and after a value has changed. */
 export const selectEntryInterpretation = createSelector(
   [
     (state: RootState) => state.entry.interpretedIdentity,
-    selectForm,
+    selectResultDetails,
     selectParsedForm,
     selectEvaluationRangeSet,
     selectDoseConstants,

@@ -4,6 +4,7 @@ import type { AppThunk } from './createAppStore';
 import { createEditForm, createRepeatForm, hasContent } from './entryForm';
 import { selectEntryInterpretation, selectForm } from './entrySelectors';
 import { draftExpired, entryInterpreted, formReplaced, patientCheckRequired } from './entrySlice';
+import { isFulfilled } from './isFulfilled';
 import { recordSaved } from './recordActions';
 import { selectPreferences } from './settingsSlice';
 
@@ -36,11 +37,7 @@ export function saveEntry(): AppThunk<Promise<Interpretation | null>> {
     const interpretation = selectEntryInterpretation(getState());
     if (!interpretation) return null;
     const record = { ...interpretation, updatedAt: new Date().toISOString() };
-    try {
-      await repositories.interpretations.save(record);
-    } catch {
-      return null;
-    }
+    if (!(await isFulfilled(repositories.interpretations.save(record)))) return null;
     dispatch(recordSaved(record));
     return record;
   };

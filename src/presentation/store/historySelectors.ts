@@ -30,7 +30,7 @@ export function getDayStartMs(timeMs: number): number {
 }
 
 export const selectMatchingEntries = createSelector(
-  [selectEntries, (state: RootState) => state.history.query],
+  [selectEntries, (_state: RootState, query: string) => query],
   filterEntries<HistoryEntry>,
   LAST_RESULT_ONLY,
 );
@@ -53,7 +53,7 @@ function groupIntoRows(entries: HistoryEntry[], columnCount: number): HistoryRow
 }
 
 export const selectHistoryRows = createSelector(
-  [selectMatchingEntries, (_state: RootState, columnCount: number) => columnCount],
+  [selectMatchingEntries, (_state: RootState, _query: string, columnCount: number) => columnCount],
   groupIntoRows,
   LAST_RESULT_ONLY,
 );

@@ -1,10 +1,11 @@
 import type { Interpretation } from '../../domain/entities/interpretation';
 import type { AppThunk } from './createAppStore';
 import { historyBatchLoaded, historyLoadEnded, historyLoadStarted } from './historySlice';
+import { isFulfilled } from './isFulfilled';
 import { allRecordsDeleted, recordDeleted, recordSaved } from './recordActions';
 
 /** Fills the screen of a tablet. */
-export const FIRST_PAGE_RECORD_COUNT = 12;
+const FIRST_PAGE_RECORD_COUNT = 12;
 /** Parsing a batch blocks the JavaScript thread, so a batch takes about one frame. */
 const BATCH_RECORD_COUNT = 40;
 
@@ -38,13 +39,6 @@ export function loadHistory(): AppThunk<Promise<void>> {
       if (isCurrentLoad()) dispatch(historyLoadEnded('failed'));
     }
   };
-}
-
-function isFulfilled(operation: Promise<void>): Promise<boolean> {
-  return operation.then(
-    () => true,
-    () => false,
-  );
 }
 
 /** Resolves to false, leaving the row, when storage fails. */

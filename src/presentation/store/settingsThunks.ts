@@ -1,6 +1,7 @@
 import type { LocalProtocol, Preferences } from '../../domain/entities/settings';
 import type { DocumentRepository } from '../../ports/DocumentRepository';
 import type { AppThunk } from './createAppStore';
+import { isFulfilled } from './isFulfilled';
 import {
   settingsChanged,
   settingsFaultChanged,
@@ -29,10 +30,7 @@ export function saveSettingsDocument(name: SettingsDocumentName): AppThunk<Promi
     if (settings.faults[name] === 'load') return false;
 
     const repository: SettingsRepository = repositories[name];
-    const isSaved = await repository.save(settings[name]).then(
-      () => true,
-      () => false,
-    );
+    const isSaved = await isFulfilled(repository.save(settings[name]));
     dispatch(settingsFaultChanged({ name, fault: isSaved ? null : 'save' }));
     return isSaved;
   };
@@ -41,12 +39,8 @@ export function saveSettingsDocument(name: SettingsDocumentName): AppThunk<Promi
 /** Erases a stored document that cannot be read and stores the one in use. Call only after a confirmation. */
 export function replaceUnreadableDocument(name: SettingsDocumentName): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { repositories }) => {
-    try {
-      await repositories[name].remove();
-    } catch {
-      // The load fault stays set, and its notice stays on screen.
-      return;
-    }
+    // After a failed removal the load fault stays set, and its notice stays on screen.
+    if (!(await isFulfilled(repositories[name].remove()))) return;
     dispatch(settingsFaultChanged({ name, fault: null }));
     await dispatch(saveSettingsDocument(name));
   };

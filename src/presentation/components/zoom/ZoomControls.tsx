@@ -29,12 +29,12 @@ export function ZoomControls({ zoom, style }: { zoom: Zoom; style?: StyleProp<Vi
         isIconOnly
         variant="plain"
         icon="remove"
-        label={t('algorithm.zoom.out')}
+        label={t('common.zoom.out')}
         isDisabled={scale <= MIN_ZOOM_SCALE}
         onPress={() => zoomTo(Math.ceil(scale) - 1)}
       />
       <Touchable
-        aria-label={t('algorithm.zoom.reset', { scale: scaleText })}
+        aria-label={t('common.zoom.reset', { scale: scaleText })}
         onPress={() => zoomTo(MIN_ZOOM_SCALE)}
         style={styles.reset}
       >
@@ -46,7 +46,7 @@ export function ZoomControls({ zoom, style }: { zoom: Zoom; style?: StyleProp<Vi
         isIconOnly
         variant="plain"
         icon="add"
-        label={t('algorithm.zoom.in')}
+        label={t('common.zoom.in')}
         isDisabled={scale >= MAX_ZOOM_SCALE}
         onPress={() => zoomTo(Math.floor(scale) + 1)}
       />

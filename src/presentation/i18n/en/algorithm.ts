@@ -4,11 +4,6 @@ export const algorithm = {
   showChart: 'Show as a chart',
   stepsLabel: 'Steps, in treatment order',
   stepPosition: 'Step %{position} of %{total}',
-  zoom: {
-    in: 'Zoom in',
-    out: 'Zoom out',
-    reset: 'Reset zoom, now %{scale}',
-  },
   answer: {
     yes: 'yes',
     no: 'no',

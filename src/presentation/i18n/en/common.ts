@@ -58,4 +58,13 @@ export const common = {
     replaceTitle: 'Replace the unreadable settings?',
     replaceMessage: 'The stored settings are erased for good, and the ones now in use are kept instead.',
   },
+  errorCount: {
+    one: '1 error',
+    other: '%{count} errors',
+  },
+  zoom: {
+    in: 'Zoom in',
+    out: 'Zoom out',
+    reset: 'Reset zoom, now %{scale}',
+  },
 };

@@ -14,10 +14,6 @@ export const entry = {
   rangeSheetTitle: 'Ranges for this case',
   fieldRange: 'range %{range}',
   previousValue: 'was %{value}',
-  errorCount: {
-    one: '1 error',
-    other: '%{count} errors',
-  },
   interpret: 'Interpret',
   hintIncomplete: 'Enter a CT and an amplitude, or any abnormal value.',
   hintError: 'Correct %{field} to continue',

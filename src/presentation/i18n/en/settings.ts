@@ -40,10 +40,6 @@ export const settings = {
       one: '1 edited',
       other: '%{count} edited',
     },
-    errorCount: {
-      one: '1 error',
-      other: '%{count} errors',
-    },
     editedSummary: {
       one: '1 limit differs from the defaults.',
       other: '%{count} limits differ from the defaults.',

@@ -6,11 +6,6 @@ export const algorithm: typeof english = {
   showChart: 'Ver como diagrama',
   stepsLabel: 'Pasos, en orden de tratamiento',
   stepPosition: 'Paso %{position} de %{total}',
-  zoom: {
-    in: 'Ampliar',
-    out: 'Reducir',
-    reset: 'Restablecer el zoom, ahora %{scale}',
-  },
   answer: {
     yes: 'sí',
     no: 'no',

@@ -61,4 +61,13 @@ export const common: typeof english = {
     replaceMessage:
       'Los ajustes almacenados se borran definitivamente y se guardan en su lugar los que están en uso.',
   },
+  errorCount: {
+    one: '1 error',
+    other: '%{count} errores',
+  },
+  zoom: {
+    in: 'Ampliar',
+    out: 'Reducir',
+    reset: 'Restablecer el zoom, ahora %{scale}',
+  },
 };

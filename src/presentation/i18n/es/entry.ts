@@ -16,10 +16,6 @@ export const entry: typeof english = {
   rangeSheetTitle: 'Rangos para este caso',
   fieldRange: 'rango %{range}',
   previousValue: 'antes %{value}',
-  errorCount: {
-    one: '1 error',
-    other: '%{count} errores',
-  },
   interpret: 'Interpretar',
   hintIncomplete: 'Introduzca un CT y una amplitud, o un valor alterado.',
   hintError: 'Corrija %{field} para continuar',

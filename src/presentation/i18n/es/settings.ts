@@ -42,10 +42,6 @@ export const settings: typeof english = {
       one: '1 cambio',
       other: '%{count} cambios',
     },
-    errorCount: {
-      one: '1 error',
-      other: '%{count} errores',
-    },
     editedSummary: {
       one: '1 límite difiere de los originales.',
       other: '%{count} límites difieren de los originales.',

@@ -6,11 +6,6 @@ export const algorithm: typeof english = {
   showChart: 'Afficher le diagramme',
   stepsLabel: 'Étapes, dans l’ordre de traitement',
   stepPosition: 'Étape %{position} sur %{total}',
-  zoom: {
-    in: 'Zoom avant',
-    out: 'Zoom arrière',
-    reset: 'Réinitialiser le zoom, actuellement %{scale}',
-  },
   answer: {
     yes: 'oui',
     no: 'non',

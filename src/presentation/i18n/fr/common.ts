@@ -60,4 +60,13 @@ export const common: typeof english = {
     replaceTitle: 'Remplacer les réglages illisibles ?',
     replaceMessage: 'Les réglages stockés sont effacés définitivement et remplacés par ceux en cours.',
   },
+  errorCount: {
+    one: '1 erreur',
+    other: '%{count} erreurs',
+  },
+  zoom: {
+    in: 'Zoom avant',
+    out: 'Zoom arrière',
+    reset: 'Réinitialiser le zoom, actuellement %{scale}',
+  },
 };

@@ -16,10 +16,6 @@ export const entry: typeof english = {
   rangeSheetTitle: 'Normes pour ce cas',
   fieldRange: 'norme %{range}',
   previousValue: 'avant %{value}',
-  errorCount: {
-    one: '1 erreur',
-    other: '%{count} erreurs',
-  },
   interpret: 'Interpréter',
   hintIncomplete: 'Saisissez un CT et une amplitude, ou une valeur anormale.',
   hintError: 'Corrigez %{field} pour continuer',

@@ -42,10 +42,6 @@ export const settings: typeof english = {
       one: '%{count} modifiée',
       other: '%{count} modifiées',
     },
-    errorCount: {
-      one: '%{count} erreur',
-      other: '%{count} erreurs',
-    },
     editedSummary: {
       one: '%{count} limite diffère des valeurs par défaut.',
       other: '%{count} limites diffèrent des valeurs par défaut.',

@@ -1,19 +1,23 @@
 import { memo, useCallback, useContext, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { AppText, Card, Column, ReflowGrid, SPACE } from '../../../design-system';
+import { AppText, Column, ReflowGrid } from '../../../design-system';
 import { buildClotCurve } from '../../../domain/curve/buildClotCurve';
 import {
   getChannelResult,
+  hasAnyValue,
   PARAMS,
   toFieldKey,
   type Channel,
   type ChannelResult,
 } from '../../../domain/entities/channel';
+import { isOutsideLimits } from '../../../domain/entities/rangeSet';
 import { INPUT_LIMITS, parseFieldText } from '../../../domain/entry/parseFieldText';
 import { CHANNEL_COLORS } from '../../components/channelColors';
+import { CollapsibleChannelCard, type BadgeProps } from '../../components/CollapsibleChannelCard';
 import { ClotCurveChart } from '../../components/curve/ClotCurveChart';
 import { CurveLegend } from '../../components/curve/CurveLegend';
+import { CurveThumbnail } from '../../components/curve/CurveThumbnail';
 import { FieldError } from '../../components/keypad/FieldError';
 import { formatFieldError, formatParamName } from '../../format/fieldText';
 import type { Localizer } from '../../i18n/createLocalizer';
@@ -26,8 +30,8 @@ import {
   selectForm,
   selectParsedForm,
 } from '../../store/entrySelectors';
-import { useAppSelector } from '../../store/hooks';
-import { ChannelCardHeader } from './ChannelCardHeader';
+import { channelExpansionChanged } from '../../store/entrySlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ValueField } from './ValueField';
 
 interface Props {
@@ -46,6 +50,12 @@ function selectErrorMessages(state: RootState, channel: Channel, localizer: Loca
   });
 }
 
+function getBadge(errorCount: number, outOfRangeCount: number, { t }: Localizer): BadgeProps | null {
+  if (errorCount > 0) return { tone: 'critical', label: t('common.errorCount', { count: errorCount }) };
+  if (outOfRangeCount === 0) return null;
+  return { tone: 'warning', label: t('clinical.outOfRangeCount', { count: outOfRangeCount }) };
+}
+
 /** Subscribes to its own channel only, so that a keystroke in another channel does not render it. */
 export const ChannelCard = memo(function ChannelCard({ channel, previousResult }: Props) {
   const localizer = useLocalizer();
@@ -61,56 +71,56 @@ export const ChannelCard = memo(function ChannelCard({ channel, previousResult }
   const limits = useAppSelector((state) => selectEntryRangeSet(state).limits[channel]);
   const isExpanded = useAppSelector((state) => state.entry.expandedChannels.includes(channel));
 
+  const outOfRangeCount = PARAMS.filter((param) => isOutsideLimits(result[param], limits[param])).length;
+
+  const dispatch = useAppDispatch();
   const scroller = useContext(PageScrollerContext);
   const chartRef = useRef<ViewHandle>(null);
   const revealChart = useCallback(() => scroller?.revealTop(chartRef.current), [scroller]);
 
   return (
-    <Card style={[styles.card, isExpanded && styles.expandedCard]}>
-      <ChannelCardHeader
-        result={result}
-        limits={limits}
-        extent={extent}
-        errorCount={errorMessages.length}
-        isExpanded={isExpanded}
-      />
-      {isExpanded && (
-        <>
-          <View ref={chartRef} collapsable={false}>
-            <ClotCurveChart result={result} limits={limits} extent={extent} previousResult={previousResult} />
-          </View>
-          <ReflowGrid maxColumnCount={3} minCellWidth={76}>
-            {PARAMS.map((param) => (
-              <ValueField
-                key={param}
-                fieldKey={toFieldKey(channel, param)}
-                limits={limits[param]}
-                previousValue={previousResult?.[param] ?? null}
-                onFocus={revealChart}
-              />
-            ))}
-          </ReflowGrid>
-          {/* Whatever grows while typing sits under the fields, so that they do not move. */}
-          {errorMessages.map((message) => (
-            <FieldError key={message} message={message} />
-          ))}
-          <Column gap="xxs">
-            <CurveLegend
-              missingParams={buildClotCurve(result, limits)?.missingParams}
-              curveColor={CHANNEL_COLORS[channel]}
-              hasPreviousCurve={previousResult !== undefined}
-            />
-            <AppText variant="caption" color="secondary">
-              {localizer.t('clinical.flatTraceHelp', { max: INPUT_LIMITS.ct.max })}
-            </AppText>
-          </Column>
-        </>
-      )}
-    </Card>
+    <CollapsibleChannelCard
+      channel={channel}
+      badge={getBadge(errorMessages.length, outOfRangeCount, localizer)}
+      thumbnail={
+        hasAnyValue(result) && (
+          <CurveThumbnail result={result} limits={limits} extent={extent} width={56} height={34} />
+        )
+      }
+      isExpanded={isExpanded}
+      onExpansionChange={(isNowExpanded) =>
+        dispatch(channelExpansionChanged({ channel, isExpanded: isNowExpanded }))
+      }
+      headerTestID={`channel-header-${channel}`}
+    >
+      <View ref={chartRef} collapsable={false}>
+        <ClotCurveChart result={result} limits={limits} extent={extent} previousResult={previousResult} />
+      </View>
+      <ReflowGrid maxColumnCount={3} minCellWidth={76}>
+        {PARAMS.map((param) => (
+          <ValueField
+            key={param}
+            fieldKey={toFieldKey(channel, param)}
+            limits={limits[param]}
+            previousValue={previousResult?.[param] ?? null}
+            onFocus={revealChart}
+          />
+        ))}
+      </ReflowGrid>
+      {/* Whatever grows while typing sits under the fields, so that they do not move. */}
+      {errorMessages.map((message) => (
+        <FieldError key={message} message={message} />
+      ))}
+      <Column gap="xxs">
+        <CurveLegend
+          missingParams={buildClotCurve(result, limits)?.missingParams}
+          curveColor={CHANNEL_COLORS[channel]}
+          hasPreviousCurve={previousResult !== undefined}
+        />
+        <AppText variant="caption" color="secondary">
+          {localizer.t('clinical.flatTraceHelp', { max: INPUT_LIMITS.ct.max })}
+        </AppText>
+      </Column>
+    </CollapsibleChannelCard>
   );
-});
-
-const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, paddingVertical: SPACE.sm + SPACE.xxs },
-  expandedCard: { paddingBottom: SPACE.lg },
 });

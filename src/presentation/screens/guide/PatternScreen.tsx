@@ -78,8 +78,9 @@ export function PatternScreen({ route, navigation }: ScreenProps<'GuidePattern'>
   const { code } = route.params;
   const localizer = useLocalizer();
   const { t } = localizer;
+  const { activeRangeSetId } = useAppSelector(selectPreferences);
   // The choice on this page is for reading only: it leaves the active set in Settings unchanged.
-  const [rangeSetId, setRangeSetId] = useState(useAppSelector(selectPreferences).activeRangeSetId);
+  const [rangeSetId, setRangeSetId] = useState(route.params.rangeSetId ?? activeRangeSetId);
   const rangeSet = useAppSelector((state) => selectRangeSet(state, rangeSetId));
   const nextCode = FINDING_CODES[FINDING_CODES.indexOf(code) + 1];
 
@@ -106,7 +107,7 @@ export function PatternScreen({ route, navigation }: ScreenProps<'GuidePattern'>
                   icon="pulse"
                   title={t('guide.pattern.next')}
                   detail={t(`clinical.finding.${nextCode}`)}
-                  onPress={() => navigation.replace('GuidePattern', { code: nextCode })}
+                  onPress={() => navigation.replace('GuidePattern', { code: nextCode, rangeSetId })}
                 />
               </GroupedList>
             )}

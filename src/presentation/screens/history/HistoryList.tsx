@@ -1,12 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, type ViewStyle } from 'react-native';
+import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Column, Row, SPACE } from '../../../design-system';
 import { getCaseId, type Interpretation } from '../../../domain/entities/interpretation';
 import { useBottomClearance } from '../../layout/useBottomClearance';
 import { selectCaseSummaries, selectHistoryRows, type HistoryRow } from '../../store/historySelectors';
-import { FIRST_PAGE_RECORD_COUNT } from '../../store/historyThunks';
 import { useAppSelector } from '../../store/hooks';
 import { DayTitle, useTodayStartMs } from './DayTitle';
 import { EmptyListMessage } from './EmptyListMessage';
@@ -19,16 +18,25 @@ const UNDO_BAR_CLEARANCE = 64;
 /** In screen heights. The default of 21 keeps over a hundred curves and gesture handlers mounted. */
 const RENDER_WINDOW_SIZE = 7;
 
+const TYPICAL_ROW_HEIGHT = 140;
+/** A batch blocks the JavaScript thread, and with it the search field. */
+const RENDER_BATCH_ROW_COUNT = 3;
+
 interface Props {
   columnCount: number;
   columnStyle: ViewStyle;
   onDelete: (record: Interpretation) => void;
 }
 
-export function HistoryList({ columnCount, columnStyle, onDelete }: Props) {
-  const rows = useAppSelector((state) => selectHistoryRows(state, columnCount));
+const RecordList = memo(function RecordList({
+  query,
+  columnCount,
+  columnStyle,
+  onDelete,
+}: Props & { query: string }) {
+  const rows = useAppSelector((state) => selectHistoryRows(state, query, columnCount));
   const caseSummaries = useAppSelector(selectCaseSummaries);
-  const query = useAppSelector(({ history }) => history.query);
+  const { height } = useWindowDimensions();
   const todayStartMs = useTodayStartMs();
   const bottomClearance = useBottomClearance();
 
@@ -69,17 +77,24 @@ export function HistoryList({ columnCount, columnStyle, onDelete }: Props) {
       testID="history-list"
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={FIRST_PAGE_RECORD_COUNT / columnCount}
+      initialNumToRender={Math.ceil(height / TYPICAL_ROW_HEIGHT)}
+      maxToRenderPerBatch={RENDER_BATCH_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => setOpenSwipeable(null)}
       ListHeaderComponent={HistoryNotices}
       ListEmptyComponent={EmptyListMessage}
-      ListFooterComponent={rows.length > 0 ? ListFooter : undefined}
+      ListFooterComponent={rows.length > 0 ? <ListFooter query={query} /> : undefined}
       contentContainerStyle={[columnStyle, { paddingBottom: bottomClearance + UNDO_BAR_CLEARANCE }]}
     />
   );
+});
+
+/** The list follows the search at low priority, so that a keystroke is drawn before its rows mount. */
+export function HistoryList(props: Props) {
+  const query = useDeferredValue(useAppSelector(({ history }) => history.query));
+  return <RecordList {...props} query={query} />;
 }
 
 const styles = StyleSheet.create({ row: { paddingTop: SPACE.xxs, paddingBottom: SPACE.sm } });

@@ -5,11 +5,11 @@ import { useAppSelector } from '../../store/hooks';
 import { LoadingStatus } from './LoadingRows';
 
 /** The number of rows, once it is final. */
-export function ListFooter() {
+export function ListFooter({ query }: { query: string }) {
   const { t } = useLocalizer();
   const isLoading = useAppSelector(({ history }) => history.status === 'loading');
-  const isSearching = useAppSelector(({ history }) => history.query.trim() !== '');
-  const count = useAppSelector((state) => selectMatchingEntries(state).length);
+  const isSearching = query.trim() !== '';
+  const count = useAppSelector((state) => selectMatchingEntries(state, query).length);
   return (
     <Column style={{ paddingTop: SPACE.sm }}>
       {isLoading ? (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { AppText, Column, Divider, Row, Wordmark } from '../../../design-system';
 import type { Interpretation } from '../../../domain/entities/interpretation';
 import { ComparisonDetails } from '../../components/comparison/ComparisonDetails';
@@ -27,7 +27,7 @@ function ReportSection({ children }: { children: ReactNode }) {
   );
 }
 
-export function ReportDocument({ interpretation, previousTest }: ReportProps) {
+export const ReportDocument = memo(function ReportDocument({ interpretation, previousTest }: ReportProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { label, createdAt, findings } = interpretation;
@@ -80,4 +80,4 @@ export function ReportDocument({ interpretation, previousTest }: ReportProps) {
       </ReportSection>
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Interpretation } from '../../../domain/entities/interpretation';
 import { SettingsFaultNotices } from '../../components/SettingsFaultNotices';
@@ -9,8 +9,7 @@ import { editingConfirmed } from '../../store/entrySlice';
 import { repeatEntry, saveEntry } from '../../store/entryThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useServices } from '../../useServices';
-import { EditableDose } from './EditableDose';
-import { FibrinogenCalculator } from './FibrinogenCalculator';
+import { ResultsContent } from './ResultsContent';
 import type { SaveStatus } from './ResultsFooter';
 import { ResultsPage } from './ResultsPage';
 
@@ -29,9 +28,13 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
   const interpretation = useEntryInterpretation();
   const isSaved = useAppSelector((state) => state.entry.savedRecord !== null);
   const [writeStatus, setWriteStatus] = useState<Exclude<SaveStatus, 'saved'>>('unsaved');
-  if (!interpretation) return null;
 
-  const returnToEntry = () => navigation.popTo('Tabs', { screen: 'Entry' });
+  const repeatTest = useCallback(async () => {
+    setWriteStatus('saving');
+    const isRepeatStarted = await dispatch(repeatEntry(localizer));
+    setWriteStatus(isRepeatStarted ? 'unsaved' : 'failed');
+    if (isRepeatStarted) navigation.popTo('Tabs', { screen: 'Entry' });
+  }, [dispatch, localizer, navigation]);
 
   const saveResult = async () => {
     haptics.playLightImpact();
@@ -40,28 +43,22 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
     setWriteStatus(record ? 'unsaved' : 'failed');
     if (record) AccessibilityInfo.announceForAccessibility(localizer.t('results.saved'));
   };
-  const repeatTest = async () => {
-    setWriteStatus('saving');
-    const isRepeatStarted = await dispatch(repeatEntry(localizer));
-    setWriteStatus(isRepeatStarted ? 'unsaved' : 'failed');
-    if (isRepeatStarted) returnToEntry();
-  };
+
   const editValues = () => {
     dispatch(editingConfirmed());
-    returnToEntry();
+    navigation.popTo('Tabs', { screen: 'Entry' });
   };
 
-  const hasFibrinogenDeficit = interpretation.findings.some(({ code }) => code === 'FIBRINOGEN_DEFICIT');
+  if (!interpretation) return null;
   return (
     <ResultsPage
       interpretation={interpretation}
-      renderDose={(code) => <EditableDose interpretation={interpretation} code={code} />}
-      notice={<SettingsFaultNotices />}
-      calculator={!hasFibrinogenDeficit && <FibrinogenCalculator interpretation={interpretation} />}
       saveStatus={isSaved ? 'saved' : writeStatus}
       onSave={saveResult}
       onEditValues={editValues}
-      onRepeatTest={repeatTest}
-    />
+    >
+      <SettingsFaultNotices />
+      <ResultsContent isEditable interpretation={interpretation} onRepeatTest={repeatTest} />
+    </ResultsPage>
   );
 }

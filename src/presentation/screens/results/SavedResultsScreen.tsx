@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Notice } from '../../../design-system';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { FindingDose } from '../../components/evaluation/FindingDose';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHasUnsavedEntry } from '../../store/entrySelectors';
 import { openRecordInEntry, type RecordEntryMode } from '../../store/entryThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { ResultsContent } from './ResultsContent';
 import { ResultsPage } from './ResultsPage';
 
 /** A record as it was saved. Nothing here evaluates it again. */
@@ -25,20 +25,16 @@ export function SavedResultsScreen({ navigation, route }: ScreenProps<'SavedResu
   const requestEntry = hasUnsavedEntry ? setModeToConfirm : openInEntry;
 
   return (
-    <>
-      <ResultsPage
+    <ResultsPage interpretation={record} saveStatus="saved" onEditValues={() => requestEntry('edit')}>
+      <Notice
+        tone="neutral"
+        icon="time-outline"
+        title={t('results.recordDate', { date: formatDateTime(record.createdAt) })}
+        message={t('results.recordCaveat')}
+      />
+      <ResultsContent
+        isEditable={false}
         interpretation={record}
-        renderDose={(code) => <FindingDose evaluatedCase={record} code={code} />}
-        notice={
-          <Notice
-            tone="neutral"
-            icon="time-outline"
-            title={t('results.recordDate', { date: formatDateTime(record.createdAt) })}
-            message={t('results.recordCaveat')}
-          />
-        }
-        saveStatus="saved"
-        onEditValues={() => requestEntry('edit')}
         onRepeatTest={() => requestEntry('repeat')}
       />
       {modeToConfirm && (
@@ -50,6 +46,6 @@ export function SavedResultsScreen({ navigation, route }: ScreenProps<'SavedResu
           onClose={() => setModeToConfirm(null)}
         />
       )}
-    </>
+    </ResultsPage>
   );
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { AppText, Column, ReflowGrid, Row } from '../../../design-system';
 import { PARAM_UNITS, splitFieldKey, type Param } from '../../../domain/entities/channel';
 import { FieldError } from '../../components/keypad/FieldError';
@@ -24,8 +25,7 @@ function formatLimitError({ errorCode, fieldKey }: LimitInput, localizer: Locali
   return formatFieldError(errorCode, param === 'ct' ? 'cft' : param, localizer);
 }
 
-/** Memoized, so that a keystroke renders one input and not sixty. */
-const LimitField = memo(function LimitField(props: LimitInput & { onChangeText: ChangeHandler }) {
+function LimitField(props: LimitInput & { onChangeText: ChangeHandler }) {
   const { limitKey, fieldKey, kind, onChangeText } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -43,7 +43,7 @@ const LimitField = memo(function LimitField(props: LimitInput & { onChangeText: 
       onChangeText={(text) => onChangeText(limitKey, text)}
     />
   );
-});
+}
 
 interface Props {
   param: Param;
@@ -52,7 +52,12 @@ interface Props {
   onChangeText: ChangeHandler;
 }
 
-export function LimitRow({ param, inputs, onChangeText }: Props) {
+function haveSameInputs(previous: Props, next: Props): boolean {
+  return previous.inputs.every((input, index) => shallowEqual(input, next.inputs[index]));
+}
+
+/** Memoized, so that a keystroke renders one row and not thirty. `onChangeText` must be stable. */
+export const LimitRow = memo(function LimitRow({ param, inputs, onChangeText }: Props) {
   const localizer = useLocalizer();
   const { fontScale } = useWindowDimensions();
   return (
@@ -78,4 +83,4 @@ export function LimitRow({ param, inputs, onChangeText }: Props) {
       })}
     </Column>
   );
-}
+}, haveSameInputs);

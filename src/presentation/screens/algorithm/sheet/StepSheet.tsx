@@ -18,7 +18,7 @@ export function StepSheet({ id, onClose, ...subject }: Props) {
 
   function openGuide(code: FindingCode) {
     onClose();
-    navigation.navigate('GuidePattern', { code });
+    navigation.navigate('GuidePattern', { code, rangeSetId: subject.rangeSet.id });
   }
 
   return isPatternStep(id) ? (

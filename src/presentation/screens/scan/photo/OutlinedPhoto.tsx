@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { PALETTES, TONES } from '../../../../design-system';
 import type { BoundingBox } from '../../../../domain/scan/scanTypes';
@@ -9,7 +10,15 @@ import type { PhotoPlacement } from './photoGeometry';
 /** Between a value and its outline, as a ratio of the text height. */
 const OUTLINE_GAP_RATIO = 0.16;
 
-function ValueOutline({ row, box, scale }: { row: ReviewRow; box: BoundingBox; scale: number }) {
+const ValueOutline = memo(function ValueOutline({
+  row,
+  box,
+  scale,
+}: {
+  row: ReviewRow;
+  box: BoundingBox;
+  scale: number;
+}) {
   const status = getRowStatus(row);
   const gap = OUTLINE_GAP_RATIO * box.height * scale;
   const borderWidth = Math.max(1, gap / 2);
@@ -32,7 +41,7 @@ function ValueOutline({ row, box, scale }: { row: ReviewRow; box: BoundingBox; s
       }}
     />
   );
-}
+});
 
 interface Props {
   photo: Photo;
