@@ -24,7 +24,8 @@ function createTraumaCase(
 
 function createDraft(sample: SampleCase): EntryForm {
   const form = createEditForm(createSampleRecord(sample), 'adult', String);
-  return { ...form, recordIdentity: null, lastEditedAtMs: Date.parse(sample.createdAt) };
+  const editTimeMs = Date.parse(sample.createdAt);
+  return { ...form, recordIdentity: null, lastEditedAtMs: editTimeMs, valuesEditedAtMs: editTimeMs };
 }
 
 export const ENTRY_SEEDS: Record<string, Seed> = {

@@ -133,7 +133,7 @@ describe('range set', () => {
     await fireEvent(getField('weightKg'), 'focus');
     await fireEvent.changeText(getField('weightKg'), '7');
     await pressButton('Interpret');
-    expect(screen.getByText('Other · 7 kg · Pediatric ranges')).toBeOnTheScreen();
+    expect(screen.getByText(/Other · 7 kg · Pediatric ranges$/)).toBeOnTheScreen();
   });
 
   test('the user can pick another set for one case', async () => {

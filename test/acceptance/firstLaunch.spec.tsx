@@ -1,12 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { DEFAULT_PREFERENCES, DISCLAIMER_VERSION } from '../../src/config/defaultSettings';
 import { setDevice } from '../fakes/fakeDevice';
-import { getField, launchApp, openTab, pressButton, relaunchApp, typeValues } from '../support/appDriver';
+import {
+  getField,
+  launchApp,
+  openTab,
+  pressButton,
+  relaunchApp,
+  typeValues,
+  queryTab,
+} from '../support/appDriver';
 
 test('acceptance check 1: a fresh install shows the disclaimer, then New and an empty History', async () => {
   await launchApp({ acceptsDisclaimer: false });
   expect(screen.getByText(/It is not a medical device/)).toBeOnTheScreen();
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(queryTab('New')).toBeNull();
 
   await pressButton('I understand');
   expect(screen.getByRole('heading', { name: 'New test' })).toBeOnTheScreen();

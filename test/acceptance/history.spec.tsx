@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { setDevice } from '../fakes/fakeDevice';
-import { interpretValues, launchApp, openTab, pressButton, relaunchApp } from '../support/appDriver';
+import {
+  interpretValues,
+  launchApp,
+  openTab,
+  pressButton,
+  relaunchApp,
+  queryTab,
+} from '../support/appDriver';
 import {
   createBedLabels,
   createStorageWithRecords,
@@ -36,7 +43,7 @@ test('acceptance check 8: a saved interpretation survives a restart, reopens, an
 test('the empty state leads to New', async () => {
   await launchHistory([]);
   await pressButton('New test');
-  expect(screen.getByRole('tab', { name: 'New' })).toBeSelected();
+  expect(queryTab('New')).toBeSelected();
 });
 
 test('launch reads no record', async () => {

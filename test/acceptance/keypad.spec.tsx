@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Keyboard, TextInput } from 'react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 import { setDevice } from '../fakes/fakeDevice';
-import { getField, launchApp, pressButton, typeValues } from '../support/appDriver';
+import { getField, launchApp, pressButton, typeValues, queryTab } from '../support/appDriver';
 
 const focusMock = TextInput.prototype.focus;
 
@@ -25,6 +25,17 @@ beforeEach(async () => {
 
 test('value fields use the decimal keypad', () => {
   expect(getField('EXTEM.ct')).toHaveProp('keyboardType', 'decimal-pad');
+});
+
+test('only iOS leaves selection to selectTextOnFocus, which on Android would select the first digit typed', () => {
+  expect(getField('EXTEM.ct')).toHaveProp('selectTextOnFocus', Platform.OS === 'ios');
+});
+
+test('on Android, focusing a filled field selects its value', async () => {
+  await typeValues({ 'EXTEM.ct': '131' });
+  TextInput.prototype.setSelection.mockClear();
+  await touchField('EXTEM.ct');
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual(Platform.OS === 'android' ? [[0, 3]] : []);
 });
 
 test('Next moves to the following field', async () => {
@@ -59,7 +70,7 @@ test('Done dismisses the keyboard', async () => {
 
 test('the tab bar is hidden while the keyboard is up', async () => {
   await touchField('EXTEM.ct');
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(queryTab('New')).toBeNull();
 });
 
 test('the error hint opens a collapsed card and focuses its field', async () => {

@@ -27,6 +27,19 @@ async function launchAndSaveFirstPatient() {
   return app;
 }
 
+/** Returns a function that lets the suspended writes finish. */
+function suspendWrites(storage) {
+  const { promise, resolve } = Promise.withResolvers();
+  const setItem = storage.setItem.bind(storage);
+  storage.setItem = (key, value) => promise.then(() => setItem(key, value));
+  return resolve;
+}
+
+/** fireEvent would wait for the handler's promise, which a suspended write keeps pending. */
+function pressWithoutWaiting(name) {
+  return act(() => void screen.getByRole('button', { name }).props.onClick({ nativeEvent: {} }));
+}
+
 function queryPatientQuestion() {
   return screen.queryByRole('heading', { name: 'Same patient?' });
 }
@@ -83,17 +96,14 @@ describe('Save', () => {
     const storage = new FakeAsyncStorage();
     const { services } = await launchApp({ storage });
     await interpretValues(FIRST_PATIENT);
-    const { promise: writeGate, resolve: releaseWrite } = Promise.withResolvers();
-    const setItem = storage.setItem.bind(storage);
-    storage.setItem = (key, value) => writeGate.then(() => setItem(key, value));
+    const releaseWrites = suspendWrites(storage);
 
-    // fireEvent waits for the handler's promise, which stays pending until the write is released.
-    await act(() => void screen.getByRole('button', { name: 'Save' }).props.onClick({ nativeEvent: {} }));
+    await pressWithoutWaiting('Save');
     await pressButton('Back');
     await pressButton('New case');
     await advanceTime(MINUTE_MS);
     await interpretValues({ label: 'Bed 2', 'FIBTEM.a5': '6' });
-    await act(() => releaseWrite());
+    await act(() => releaseWrites());
     await saveResult();
 
     expect((await readRecords(services)).map(({ label }) => label)).toEqual(['Bed 2', 'Bed 1']);
@@ -156,6 +166,39 @@ describe('the patient question', () => {
     expect(queryPatientQuestion()).toBeNull();
     await advanceTime(MINUTE_MS + 5000);
     expect(queryPatientQuestion()).toBeOnTheScreen();
+  });
+
+  test('keeps the time of the values for "Edit this test"', async () => {
+    const { services } = await launchApp();
+    const typedAt = new Date().toISOString();
+    await typeValues(FIRST_PATIENT);
+    await advanceTime(20 * MINUTE_MS);
+    await pressButton(/^Edit this test/);
+    await pressButton('Interpret');
+    await saveResult();
+    expect((await readRecords(services)).map(({ createdAt }) => createdAt)).toEqual([typedAt]);
+  });
+
+  test('does not write an abandoned edit over the record for "Repeat test"', async () => {
+    const { services } = await launchAndSaveFirstPatient();
+    await pressButton('Edit values');
+    await typeValues({ weightKg: '84' });
+    await openTab('Settings');
+    await openTab('New');
+    await pressButton(/^Repeat test.*unsaved changes/);
+    expect((await readRecords(services)).map(({ weightKg }) => weightKg)).toEqual([70]);
+  });
+
+  test('leaves the next patient alone when the write of "Repeat test" ends late', async () => {
+    const { storage } = await launchApp();
+    await typeValues(FIRST_PATIENT);
+    await advanceTime(20 * MINUTE_MS);
+    const releaseWrites = suspendWrites(storage);
+    await pressWithoutWaiting(/^Repeat test/);
+    await pressButton(/^New patient/);
+    await typeValues({ weightKg: '12' });
+    await act(() => releaseWrites());
+    expect(getField('weightKg')).toHaveDisplayValue('12');
   });
 
   test('is not asked about an empty form', async () => {

@@ -1,6 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setDevice } from '../fakes/fakeDevice';
-import { getField, interpretValues, launchApp, pressButton, selectOption } from '../support/appDriver';
+import {
+  advanceTime,
+  getField,
+  interpretValues,
+  launchApp,
+  pressButton,
+  selectOption,
+  typeValues,
+} from '../support/appDriver';
 
 function getFinding(code) {
   return within(screen.getByTestId(`finding-${code}`));
@@ -119,6 +127,42 @@ describe('in English', () => {
     await interpretValues({ 'FIBTEM.a5': '5' });
     await fireEvent.changeText(screen.getByTestId('dose-weight'), '7');
     expect(screen.queryByText('Indicative dose')).toBeNull();
+  });
+
+  test('the adult platelet dose is hidden while a weight is being typed', async () => {
+    await interpretValues({ 'EXTEM.a5': '25', 'FIBTEM.a5': '12' });
+    await fireEvent.changeText(screen.getByTestId('dose-weight'), '12');
+    expect(screen.queryByText('2 units')).toBeNull();
+  });
+
+  test.each(['Save', 'Report'])('%s applies a weight whose field still has the focus', async (buttonName) => {
+    await interpretValues({ 'EXTEM.a5': '25', 'FIBTEM.a5': '12' });
+    await fireEvent.changeText(screen.getByTestId('dose-weight'), '12');
+    await pressButton(buttonName);
+    expect(screen.getByText('120 mL')).toBeOnTheScreen();
+  });
+
+  test('the target does not outlive values that are erased one by one', async () => {
+    await interpretValues({ weightKg: '70', 'FIBTEM.a5': '8' });
+    await pressButton('Aim for A5 12 mm (+4 mm)');
+    await pressButton('Edit values');
+    await typeValues({ weightKg: '', 'FIBTEM.a5': '' });
+    await interpretValues({ weightKg: '70', 'FIBTEM.a5': '2' });
+    expect(screen.getByText('5.0 g')).toBeOnTheScreen();
+  });
+
+  test('a result left open for 15 minutes says when its values were entered', async () => {
+    jest.setSystemTime(new Date(2027, 0, 10, 9, 41));
+    await interpretValues({ weightKg: '70', 'FIBTEM.a5': '5' });
+    await advanceTime(15 * 60_000);
+    expect(screen.getByText(/^These values were entered on 10 Jan 2027, 09:41/)).toBeOnTheScreen();
+  });
+
+  test("a finding's Guide page opens on the case's range set", async () => {
+    await selectOption('Obstetric');
+    await interpretValues({ 'FIBTEM.a5': '11' });
+    await pressButton('About this pattern');
+    expect(screen.getByRole('radio', { name: 'Obstetric' })).toBeChecked();
   });
 
   test('a newborn gets fibrinogen in mg and mg/kg', async () => {

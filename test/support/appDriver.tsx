@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeAsyncStorage } from '../fakes/FakeAsyncStorage';
@@ -31,8 +32,12 @@ export async function selectOption(name) {
   await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
+export function queryTab(name) {
+  return screen.queryByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
+}
+
 export async function openTab(name) {
-  await fireEvent.press(screen.getByRole('tab', { name }));
+  await fireEvent.press(queryTab(name));
 }
 
 /** `fieldKey` is `label`, `weightKg` or a key such as `EXTEM.ct`. */

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openTab, pressButton } from './appDriver';
+import { openTab, pressButton, queryTab } from './appDriver';
 
 const MAX_STACK_DEPTH = 2;
 
@@ -29,7 +29,7 @@ export async function typeConstant(name, text) {
 
 /** Presses Back until the tabs show. */
 export async function returnToTab(name) {
-  for (let depth = 0; depth < MAX_STACK_DEPTH && !screen.queryByRole('tab', { name }); depth += 1) {
+  for (let depth = 0; depth < MAX_STACK_DEPTH && !queryTab(name); depth += 1) {
     await pressButton('Back');
   }
   await openTab(name);

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Pressable, TextInput, type TextInputProps } from 'react-native';
+import { Platform, Pressable, TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useColors } from '../theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, TONES } from '../tokens';
 import { FONT_FAMILY, TEXT_STYLES } from '../typography';
@@ -11,7 +11,7 @@ export interface InputHandle {
   focus(): void;
 }
 
-export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children'> {
+export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children' | 'selectTextOnFocus'> {
   /** The whole name that a screen reader speaks; the visible texts are hidden from it. */
   'aria-label': string;
   label?: string;
@@ -22,6 +22,7 @@ export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children
   tone?: 'neutral' | 'warning' | 'critical';
   /** After the value. Gives `tone` a sign other than color. */
   icon?: IconName;
+  /** Uses the decimal keypad, and selects the value on focus so that typing replaces it. */
   isNumeric?: boolean;
   /** Uses the card color, where the field color would not stand out. */
   isOnTint?: boolean;
@@ -50,6 +51,11 @@ export function InputTile(props: InputTileProps) {
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = () => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+
+  // On Android, selectTextOnFocus selects at the first layout after the focus. That layout comes when the
+  // first digit makes the icon appear, and the second digit would then replace the first.
+  const isAndroid = Platform.OS === 'android';
+  const selectValue = () => inputProps.value && inputRef.current?.setSelection(0, inputProps.value.length);
 
   const { foreground, surface } = TONES[tone];
   const valueColor = tone === 'neutral' ? 'text' : foreground;
@@ -82,8 +88,10 @@ export function InputTile(props: InputTileProps) {
           cursorColor={colors.accent}
           {...inputProps}
           ref={inputRef}
+          selectTextOnFocus={isNumeric && !isAndroid}
           onFocus={(event) => {
             setIsFocused(true);
+            if (isNumeric && isAndroid) selectValue();
             inputProps.onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -19,4 +19,6 @@ export interface EntryForm {
   earlierTestIds: string[];
   /** Epoch milliseconds of the last edit; `null` for an untouched form. */
   lastEditedAtMs: number | null;
+  /** Epoch milliseconds of the last change to a channel value, which dates the test. */
+  valuesEditedAtMs: number | null;
 }

@@ -18,7 +18,7 @@ import {
   selectParsedForm,
 } from '../store/entrySelectors';
 import { caseCleared, editingConfirmed } from '../store/entrySlice';
-import { repeatEntry } from '../store/entryThunks';
+import { repeatHeldTest } from '../store/entryThunks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 function HeldCaseSummary() {
@@ -58,6 +58,9 @@ export function PatientCheck({ keepOption, onResolved }: Props) {
   const dispatch = useAppDispatch();
   // A repeat test saves the held one first, which needs a result.
   const canRepeat = useAppSelector(selectCanInterpret);
+  const hasUnsavedEdit = useAppSelector(
+    ({ entry }) => entry.form.recordIdentity !== null && entry.savedRecord === null,
+  );
   const [hasRepeatFailed, setHasRepeatFailed] = useState(false);
 
   const startNewPatient = () => {
@@ -65,8 +68,9 @@ export function PatientCheck({ keepOption, onResolved }: Props) {
     onResolved?.();
   };
   const startRepeatTest = async () => {
-    if (await dispatch(repeatEntry(localizer))) onResolved?.();
-    else setHasRepeatFailed(true);
+    const outcome = await dispatch(repeatHeldTest(localizer));
+    if (outcome === 'started') onResolved?.();
+    else setHasRepeatFailed(outcome === 'failed');
   };
   const keepTest = () => {
     dispatch(editingConfirmed());
@@ -90,7 +94,9 @@ export function PatientCheck({ keepOption, onResolved }: Props) {
           <GroupedListItem
             icon="repeat"
             title={t('entry.patientCheck.repeat')}
-            detail={t('entry.patientCheck.repeatDetail')}
+            detail={t(
+              hasUnsavedEdit ? 'entry.patientCheck.repeatDiscardsEdit' : 'entry.patientCheck.repeatDetail',
+            )}
             onPress={startRepeatTest}
           />
         )}

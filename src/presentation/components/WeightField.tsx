@@ -15,7 +15,7 @@ export function WeightField(props: Props) {
   return (
     <FormField
       isNumeric
-      selectTextOnFocus
+
       name={t('entry.weight')}
       aria-label={t('entry.weightSpoken')}
       label={t('entry.weight')}

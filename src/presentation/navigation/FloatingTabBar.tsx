@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   AppText,
@@ -23,6 +23,9 @@ const TAB_ICONS: Record<keyof TabParams, { selected: IconName; idle: IconName }>
   Settings: { selected: 'settings', idle: 'settings-outline' },
 };
 
+// iOS maps the tab role to no VoiceOver trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 interface TabProps {
   name: keyof TabParams;
   isSelected: boolean;
@@ -36,7 +39,7 @@ function TabButton({ name, isSelected, onPress }: TabProps) {
   const color = isSelected ? 'accent' : 'secondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

@@ -18,6 +18,7 @@ export const EMPTY_FORM: EntryForm = {
   recordIdentity: null,
   earlierTestIds: [],
   lastEditedAtMs: null,
+  valuesEditedAtMs: null,
 };
 
 export function hasFieldText(form: EntryForm): boolean {

@@ -1,55 +1,16 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import { CHANNELS, PARAMS, toFieldKey, type Channel, type FieldKey } from '../../domain/entities/channel';
+import type { Channel, FieldKey } from '../../domain/entities/channel';
 import type { EntryForm } from '../../domain/entities/entryForm';
-import type { Interpretation } from '../../domain/entities/interpretation';
-import { EMPTY_FORM } from './entryForm';
+import {
+  addFilledChannels,
+  createStateForForm,
+  INITIAL_ENTRY_STATE,
+  markEdited,
+  setFieldTexts,
+  type FieldTexts,
+  type RecordIdentity,
+} from './entryState';
 import { allRecordsDeleted, recordDeleted, recordSaved } from './recordActions';
-
-type RecordIdentity = NonNullable<EntryForm['recordIdentity']>;
-type FieldTexts = EntryForm['fieldTexts'];
-
-interface EntryState {
-  form: EntryForm;
-  expandedChannels: Channel[];
-  /** While the weight is being typed, the range set follows this text, so that "7" of "70" is not a child. */
-  weightTextBeforeFocus: string | null;
-  /** The identity of the result that Results shows; `null` once a value has changed since Interpret. */
-  interpretedIdentity: RecordIdentity | null;
-  /** The stored record, for as long as the form is unchanged since Save. */
-  savedRecord: Interpretation | null;
-  /** New must ask "new patient, repeat test or edit" before the form can be used. */
-  isPatientCheckPending: boolean;
-  /** The user chose to edit this test and has not left New since. */
-  isEditingConfirmed: boolean;
-  /** When the restored values were typed; `null` for a form that was not restored. */
-  restoredEditTimeMs: number | null;
-  hasDraftSaveFailed: boolean;
-  /** The state before "New case", while it can be undone. */
-  clearedState: EntryState | null;
-}
-
-const initialState: EntryState = {
-  form: EMPTY_FORM,
-  expandedChannels: ['EXTEM', 'FIBTEM'],
-  weightTextBeforeFocus: null,
-  interpretedIdentity: null,
-  savedRecord: null,
-  isPatientCheckPending: false,
-  isEditingConfirmed: false,
-  restoredEditTimeMs: null,
-  hasDraftSaveFailed: false,
-  clearedState: null,
-};
-
-function addFilledChannels(channels: Channel[], fieldTexts: FieldTexts): Channel[] {
-  return CHANNELS.filter(
-    (channel) => channels.includes(channel) || PARAMS.some((param) => fieldTexts[toFieldKey(channel, param)]),
-  );
-}
-
-function createStateForForm(form: EntryForm, channels = initialState.expandedChannels): EntryState {
-  return { ...initialState, form, expandedChannels: addFilledChannels(channels, form.fieldTexts) };
-}
 
 type TimedAction<Payload> = PayloadAction<Payload, string, { timeMs: number }>;
 
@@ -58,25 +19,17 @@ function addTime<Payload>(payload: Payload) {
   return { payload, meta: { timeMs: Date.now() } };
 }
 
-function markEdited(state: EntryState, timeMs: number): void {
-  state.form.lastEditedAtMs = timeMs;
-  state.savedRecord = null;
-  state.clearedState = null;
-}
-
 type CaseDetails = Partial<Pick<EntryForm, 'label' | 'weightText' | 'context' | 'rangeSetOverrideId'>>;
 type DoseInputs = Partial<Pick<EntryForm, 'weightText' | 'fibrinogenTargetIncreaseMm'>>;
 
 const entrySlice = createSlice({
   name: 'entry',
-  initialState,
+  initialState: INITIAL_ENTRY_STATE,
   reducers: {
     fieldTextChanged: {
       prepare: addTime<{ fieldKey: FieldKey; text: string }>,
       reducer(state, { payload, meta }: TimedAction<{ fieldKey: FieldKey; text: string }>) {
-        state.form.fieldTexts[payload.fieldKey] = payload.text;
-        state.interpretedIdentity = null;
-        markEdited(state, meta.timeMs);
+        setFieldTexts(state, { [payload.fieldKey]: payload.text }, meta.timeMs);
       },
     },
     caseDetailsChanged: {
@@ -98,11 +51,9 @@ const entrySlice = createSlice({
     scanApplied: {
       prepare: addTime<FieldTexts>,
       reducer(state, { payload: fieldTexts, meta }: TimedAction<FieldTexts>) {
-        Object.assign(state.form.fieldTexts, fieldTexts);
+        setFieldTexts(state, fieldTexts, meta.timeMs);
         state.form.source = 'scan';
         state.expandedChannels = addFilledChannels(state.expandedChannels, fieldTexts);
-        state.interpretedIdentity = null;
-        markEdited(state, meta.timeMs);
       },
     },
     /** "Edit values" or "edit this test": the only paths that keep the record id. */
@@ -120,6 +71,9 @@ const entrySlice = createSlice({
     entryLeft(state) {
       state.isEditingConfirmed = false;
     },
+    pendingWeightChanged(state, { payload: text }: PayloadAction<string>) {
+      state.pendingWeightText = text;
+    },
     weightFocusChanged(state, { payload: isFocused }: PayloadAction<boolean>) {
       state.weightTextBeforeFocus = isFocused ? state.form.weightText : null;
     },
@@ -130,13 +84,14 @@ const entrySlice = createSlice({
     /** `newIdentity` applies only to a test that has never been saved. */
     entryInterpreted(state, { payload: newIdentity }: PayloadAction<RecordIdentity>) {
       state.interpretedIdentity = state.form.recordIdentity ?? newIdentity;
+      state.pendingWeightText = '';
       state.weightTextBeforeFocus = null;
     },
     patientCheckRequired(state) {
       state.isPatientCheckPending = true;
     },
     formReplaced: (_state, { payload }: PayloadAction<{ form: EntryForm; channels: Channel[] }>) => ({
-      ...createStateForForm(payload.form, [...initialState.expandedChannels, ...payload.channels]),
+      ...createStateForForm(payload.form, payload.channels),
       isEditingConfirmed: true,
     }),
     draftRestored: (_state, { payload: form }: PayloadAction<EntryForm>) => ({
@@ -145,12 +100,12 @@ const entrySlice = createSlice({
       // Saving this draft would overwrite a record.
       isPatientCheckPending: form.recordIdentity !== null,
     }),
-    draftExpired: () => initialState,
+    draftExpired: () => INITIAL_ENTRY_STATE,
     draftSaveSettled(state, { payload: isSaved }: PayloadAction<boolean>) {
       state.hasDraftSaveFailed = !isSaved;
     },
     caseCleared: (state) => ({
-      ...initialState,
+      ...INITIAL_ENTRY_STATE,
       clearedState: { ...current(state), weightTextBeforeFocus: null },
     }),
     caseClearUndone: (state) => state.clearedState ?? state,
@@ -170,9 +125,9 @@ const entrySlice = createSlice({
       })
       // A deleted test leaves no copy in New.
       .addCase(recordDeleted, (state, { payload: record }) =>
-        state.savedRecord?.id === record.id ? initialState : state,
+        state.form.recordIdentity?.id === record.id ? INITIAL_ENTRY_STATE : state,
       )
-      .addCase(allRecordsDeleted, () => initialState),
+      .addCase(allRecordsDeleted, () => INITIAL_ENTRY_STATE),
 });
 
 export const {
@@ -183,6 +138,7 @@ export const {
   editingConfirmed,
   entryOpened,
   entryLeft,
+  pendingWeightChanged,
   weightFocusChanged,
   channelExpansionChanged,
   entryInterpreted,

@@ -5,7 +5,7 @@ import { isFulfilled } from './isFulfilled';
 import { allRecordsDeleted, recordDeleted, recordSaved } from './recordActions';
 
 /** Fills the screen of a tablet. */
-const FIRST_PAGE_RECORD_COUNT = 12;
+export const FIRST_PAGE_RECORD_COUNT = 12;
 /** Parsing a batch blocks the JavaScript thread, so a batch takes about one frame. */
 const BATCH_RECORD_COUNT = 40;
 

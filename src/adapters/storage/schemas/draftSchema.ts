@@ -23,4 +23,5 @@ export const draftSchema: EntitySchema<EntryForm> = object({
   recordIdentity: nullable(object({ id: string(), createdAt: timestampSchema })),
   earlierTestIds: optional(array(string()), () => []),
   lastEditedAtMs: nullableNumberSchema,
+  valuesEditedAtMs: nullableNumberSchema,
 });

@@ -36,6 +36,7 @@ export const entry = {
     editDetail: 'Keeps these values',
     add: 'Add to this test',
     addDetail: 'Keeps the other values; scanned ones replace the same fields',
-    repeatFailed: 'Could not save this test, so the repeat was not started.',
+    repeatFailed: 'Could not save or read this test, so the repeat was not started.',
+    repeatDiscardsEdit: 'Same patient, new values; unsaved changes to this test are discarded',
   },
 };

@@ -16,7 +16,7 @@ export const results = {
   comparison: {
     title: 'Since the previous test',
     elapsed: '%{duration} after the test of %{date}',
-    noFindings: 'Neither test has a finding.',
+    noFindings: 'No pattern was detected in either test.',
     missingTests: 'An earlier test of this case was deleted or could not be read.',
     trendTitle: 'Trend',
     status: {
@@ -30,4 +30,5 @@ export const results = {
       inconclusive: 'Value still abnormal',
     },
   },
+  staleNotice: 'These values were entered on %{date}. Check that they are still current, and this patient’s.',
 };

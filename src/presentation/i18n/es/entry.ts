@@ -38,6 +38,7 @@ export const entry: typeof english = {
     editDetail: 'Conserva estos valores',
     add: 'Añadir a esta prueba',
     addDetail: 'Conserva los demás valores; los escaneados sustituyen a los del mismo campo',
-    repeatFailed: 'No se ha podido guardar esta prueba y no se ha iniciado la repetición.',
+    repeatFailed: 'No se ha podido guardar o leer esta prueba y no se ha iniciado la repetición.',
+    repeatDiscardsEdit: 'Mismo paciente, valores nuevos; se descartan los cambios sin guardar de esta prueba',
   },
 };

@@ -18,7 +18,7 @@ export const results: typeof english = {
   comparison: {
     title: 'Desde la prueba anterior',
     elapsed: '%{duration} después de la prueba del %{date}',
-    noFindings: 'Ninguna de las dos pruebas tiene hallazgos.',
+    noFindings: 'No se detecta ningún patrón en ninguna de las dos pruebas.',
     missingTests: 'Una prueba anterior de este caso se ha borrado o no se ha podido leer.',
     trendTitle: 'Evolución',
     status: {
@@ -32,4 +32,6 @@ export const results: typeof english = {
       inconclusive: 'Valor aún alterado',
     },
   },
+  staleNotice:
+    'Estos valores se introdujeron el %{date}. Compruebe que siguen vigentes y que son de este paciente.',
 };

@@ -38,6 +38,8 @@ export const entry: typeof english = {
     editDetail: 'Conserve ces valeurs',
     add: 'Ajouter à ce test',
     addDetail: 'Conserve les autres valeurs ; celles scannées remplacent les mêmes champs',
-    repeatFailed: 'Ce test n’a pas pu être enregistré : le contrôle n’a pas été commencé.',
+    repeatFailed: 'Ce test n’a pas pu être enregistré ou lu : le contrôle n’a pas été commencé.',
+    repeatDiscardsEdit:
+      'Même patient, nouvelles valeurs ; les modifications non enregistrées de ce test sont abandonnées',
   },
 };

@@ -18,7 +18,7 @@ export const results: typeof english = {
   comparison: {
     title: 'Depuis le test précédent',
     elapsed: '%{duration} après le test du %{date}',
-    noFindings: 'Aucun des deux tests ne présente d’anomalie.',
+    noFindings: 'Aucun profil détecté dans les deux tests.',
     missingTests: 'Un test antérieur de ce cas a été supprimé ou n’a pas pu être lu.',
     trendTitle: 'Évolution',
     status: {
@@ -32,4 +32,6 @@ export const results: typeof english = {
       inconclusive: 'Valeur encore anormale',
     },
   },
+  staleNotice:
+    'Ces valeurs ont été saisies le %{date}. Vérifiez qu’elles sont toujours d’actualité et celles de ce patient.',
 };

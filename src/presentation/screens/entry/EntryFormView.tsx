@@ -1,4 +1,4 @@
-import { AppText, Notice } from '../../../design-system';
+import { AppText } from '../../../design-system';
 import { CHANNELS, type Channel } from '../../../domain/entities/channel';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { TwoColumns } from '../../layout/TwoColumns';
@@ -15,7 +15,7 @@ const SECOND_COLUMN_START_INDEX = CHANNELS.indexOf('FIBTEM');
 export function EntryFormView() {
   const { t } = useLocalizer();
   const earlierTestIds = useAppSelector((state) => state.entry.form.earlierTestIds);
-  const hasDraftSaveFailed = useAppSelector((state) => state.entry.hasDraftSaveFailed);
+
   const previousTest = useEarlierTests(earlierTestIds).tests.at(-1);
 
   const renderChannel = (channel: Channel) => [
@@ -40,7 +40,7 @@ export function EntryFormView() {
         }
         second={CHANNELS.slice(SECOND_COLUMN_START_INDEX).flatMap(renderChannel)}
       />
-      {hasDraftSaveFailed && <Notice isAnnounced tone="warning" message={t('entry.draftNotSaved')} />}
+
       <AppText variant="caption" color="secondary" style={{ textAlign: 'center' }}>
         {t('clinical.curve.caption')}
       </AppText>

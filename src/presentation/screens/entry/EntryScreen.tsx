@@ -1,6 +1,6 @@
 import { useCallback, useContext, useEffect } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { AppText, Button, Card, SPACE, UndoBar } from '../../../design-system';
+import { AppText, Button, Card, Notice, SPACE, UndoBar } from '../../../design-system';
 import { PatientCheck } from '../../components/PatientCheck';
 import { SettingsFaultNotices } from '../../components/SettingsFaultNotices';
 import { useLocalizer } from '../../i18n/useLocalizer';
@@ -61,9 +61,11 @@ function EntryFooter() {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const canUndo = useAppSelector((state) => state.entry.clearedState !== null);
+  const hasDraftSaveFailed = useAppSelector((state) => state.entry.hasDraftSaveFailed);
   const expireUndo = useCallback(() => dispatch(undoExpired()), [dispatch]);
   return (
     <>
+      {hasDraftSaveFailed && <Notice isAnnounced tone="warning" message={t('entry.draftNotSaved')} />}
       {canUndo ? (
         <UndoBar
           message={t('entry.cleared')}

@@ -61,7 +61,7 @@ export const ValueField = memo(function ValueField({ fieldKey, limits, previousV
     <FormField
       {...STATUS_APPEARANCES[errorCode ? 'error' : status]}
       isNumeric
-      selectTextOnFocus
+
       index={getFieldIndex(fieldKey)}
       name={name}
       testID={`field-${fieldKey}`}

@@ -1,21 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
+
 import { GroupTitle } from '../../../design-system';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { getDayStartMs } from '../../store/historySelectors';
+import { useFocusedClock } from '../../useFocusedClock';
 
-/** Local midnight, read again whenever the screen or the app returns to the foreground. */
+/** Local midnight, kept current while the screen is open. */
 export function useTodayStartMs(): number {
   const [todayStartMs, setTodayStartMs] = useState(() => getDayStartMs(Date.now()));
-  useFocusEffect(
-    useCallback(() => {
-      const updateToday = () => setTodayStartMs(getDayStartMs(Date.now()));
-      updateToday();
-      const subscription = AppState.addEventListener('change', updateToday);
-      return () => subscription.remove();
-    }, []),
-  );
+  useFocusedClock(useCallback(() => setTodayStartMs(getDayStartMs(Date.now())), []));
   return todayStartMs;
 }
 

@@ -8,7 +8,7 @@ import { TargetStepper } from '../../components/TargetStepper';
 import { describeFindingDose, hasCalculatedDose } from '../../format/doseText';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { doseInputsChanged } from '../../store/entrySlice';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { WeightEntry } from './WeightEntry';
 
 interface Props {
@@ -21,7 +21,9 @@ export function EditableDose({ interpretation, code }: Props) {
   const localizer = useLocalizer();
   const { t, formatQuantity } = localizer;
   const dispatch = useAppDispatch();
-  const dose = describeFindingDose(interpretation, code, localizer);
+  // The adult platelet dose that stands without a weight must not stand beside a child's weight being typed.
+  const isWeightPending = useAppSelector((state) => state.entry.pendingWeightText.trim() !== '');
+  const dose = isWeightPending ? null : describeFindingDose(interpretation, code, localizer);
   useAnnouncement(dose && `${t(`clinical.findingShort.${code}`)}, ${dose.amount} ${dose.unit}`);
   if (!hasCalculatedDose(code)) return null;
 

@@ -9,7 +9,7 @@ import { FindingDose } from '../../components/evaluation/FindingDose';
 import { RemainingResults } from '../../components/evaluation/RemainingResults';
 import { useLocalizer } from '../../i18n/useLocalizer';
 import { TwoColumns } from '../../layout/TwoColumns';
-import { useAppNavigation } from '../../navigation/routes';
+
 import { useEarlierTests } from '../../store/useEarlierTests';
 import { EditableDose } from './EditableDose';
 import { FibrinogenCalculator } from './FibrinogenCalculator';
@@ -21,6 +21,7 @@ interface Props {
   /** True for the result of the form, whose weight and target can still change. */
   isEditable: boolean;
   onRepeatTest: () => void;
+  onShowPath: () => void;
 }
 
 /** Memoized, so that a change of save status renders only the footer. */
@@ -28,9 +29,10 @@ export const ResultsContent = memo(function ResultsContent({
   interpretation,
   isEditable,
   onRepeatTest,
+  onShowPath,
 }: Props) {
   const { t } = useLocalizer();
-  const navigation = useAppNavigation();
+
   const { tests: earlierTests, hasMissingTests } = useEarlierTests(interpretation.earlierTestIds);
   const previousTest = earlierTests.at(-1);
   const hasFibrinogenDeficit = interpretation.findings.some(({ code }) => code === 'FIBRINOGEN_DEFICIT');
@@ -73,7 +75,7 @@ export const ResultsContent = memo(function ResultsContent({
         <GroupedListItem
           icon="git-network-outline"
           title={t('results.showOnAlgorithm')}
-          onPress={() => navigation.navigate('CasePath', { interpretation })}
+          onPress={onShowPath}
         />
       </GroupedList>
     </>

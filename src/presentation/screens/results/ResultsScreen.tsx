@@ -6,9 +6,10 @@ import { useLocalizer } from '../../i18n/useLocalizer';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectEntryInterpretation } from '../../store/entrySelectors';
 import { editingConfirmed } from '../../store/entrySlice';
-import { repeatEntry, saveEntry } from '../../store/entryThunks';
+import { applyPendingWeight, repeatShownTest, saveEntry } from '../../store/entryThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useServices } from '../../useServices';
+import { ResultAgeNotice } from './ResultAgeNotice';
 import { ResultsContent } from './ResultsContent';
 import type { SaveStatus } from './ResultsFooter';
 import { ResultsPage } from './ResultsPage';
@@ -31,10 +32,19 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
 
   const repeatTest = useCallback(async () => {
     setWriteStatus('saving');
-    const isRepeatStarted = await dispatch(repeatEntry(localizer));
-    setWriteStatus(isRepeatStarted ? 'unsaved' : 'failed');
-    if (isRepeatStarted) navigation.popTo('Tabs', { screen: 'Entry' });
+    const outcome = await dispatch(repeatShownTest(localizer));
+    setWriteStatus(outcome === 'failed' ? 'failed' : 'unsaved');
+    if (outcome === 'started') navigation.popTo('Tabs', { screen: 'Entry' });
   }, [dispatch, localizer, navigation]);
+
+  const openScreen = useCallback(
+    (screen: 'Report' | 'CasePath') => {
+      const currentResult = dispatch(applyPendingWeight());
+      if (currentResult) navigation.navigate(screen, { interpretation: currentResult });
+    },
+    [dispatch, navigation],
+  );
+  const showPath = useCallback(() => openScreen('CasePath'), [openScreen]);
 
   const saveResult = async () => {
     haptics.playLightImpact();
@@ -45,6 +55,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
   };
 
   const editValues = () => {
+    dispatch(applyPendingWeight());
     dispatch(editingConfirmed());
     navigation.popTo('Tabs', { screen: 'Entry' });
   };
@@ -56,9 +67,16 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>) {
       saveStatus={isSaved ? 'saved' : writeStatus}
       onSave={saveResult}
       onEditValues={editValues}
+      onReport={() => openScreen('Report')}
     >
       <SettingsFaultNotices />
-      <ResultsContent isEditable interpretation={interpretation} onRepeatTest={repeatTest} />
+      <ResultAgeNotice createdAt={interpretation.createdAt} />
+      <ResultsContent
+        isEditable
+        interpretation={interpretation}
+        onRepeatTest={repeatTest}
+        onShowPath={showPath}
+      />
     </ResultsPage>
   );
 }

@@ -25,7 +25,12 @@ export function SavedResultsScreen({ navigation, route }: ScreenProps<'SavedResu
   const requestEntry = hasUnsavedEntry ? setModeToConfirm : openInEntry;
 
   return (
-    <ResultsPage interpretation={record} saveStatus="saved" onEditValues={() => requestEntry('edit')}>
+    <ResultsPage
+      interpretation={record}
+      saveStatus="saved"
+      onReport={() => navigation.navigate('Report', { interpretation: record })}
+      onEditValues={() => requestEntry('edit')}
+    >
       <Notice
         tone="neutral"
         icon="time-outline"
@@ -35,6 +40,7 @@ export function SavedResultsScreen({ navigation, route }: ScreenProps<'SavedResu
       <ResultsContent
         isEditable={false}
         interpretation={record}
+        onShowPath={() => navigation.navigate('CasePath', { interpretation: record })}
         onRepeatTest={() => requestEntry('repeat')}
       />
       {modeToConfirm && (

@@ -1,23 +1,21 @@
-import { useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Button, Column, Row } from '../../../design-system';
 import { parseFieldText } from '../../../domain/entry/parseFieldText';
 import { WeightError, WeightField } from '../../components/WeightField';
 import { useLocalizer } from '../../i18n/useLocalizer';
-import { doseInputsChanged } from '../../store/entrySlice';
-import { useAppDispatch } from '../../store/hooks';
+import { pendingWeightChanged } from '../../store/entrySlice';
+import { applyPendingWeight } from '../../store/entryThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 /** Takes a missing weight. It applies only once confirmed, so that "7" of "70" never shows a child's dose. */
 export function WeightEntry({ index }: { index: number }) {
   const { t } = useLocalizer();
   const dispatch = useAppDispatch();
   const { fontScale } = useWindowDimensions();
-  const [weightText, setWeightText] = useState('');
+  const weightText = useAppSelector((state) => state.entry.pendingWeightText);
   const isValid = parseFieldText(weightText, 'weightKg').value !== null;
 
-  const applyWeight = () => {
-    if (isValid) dispatch(doseInputsChanged({ weightText }));
-  };
+  const applyWeight = () => void dispatch(applyPendingWeight());
   return (
     <Column gap="xs">
       <Row wrap>
@@ -27,7 +25,7 @@ export function WeightEntry({ index }: { index: number }) {
             index={index}
             testID="dose-weight"
             value={weightText}
-            onChangeText={setWeightText}
+            onChangeText={(text) => dispatch(pendingWeightChanged(text))}
             onBlur={applyWeight}
           />
         </View>

@@ -30,7 +30,7 @@ export function ProtocolField({ spokenUnit, errorMessage, isEdited, bundledValue
     <FormField
       {...fieldProps}
       isNumeric
-      selectTextOnFocus
+
       aria-label={spokenParts.filter(Boolean).join(', ')}
       placeholder={BLANK_VALUE_TEXT}
       tone={errorMessage ? 'critical' : 'neutral'}

@@ -64,7 +64,7 @@ export const ReviewRowView = memo(function ReviewRowView({ row, excerptPhoto, on
         >
           <FormField
             isNumeric
-            selectTextOnFocus
+
             index={index}
             name={name}
             testID={`scan-field-${fieldKey}`}
