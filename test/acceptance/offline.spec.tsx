@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createHttpConnectivity } from '../../src/adapters/links/createHttpConnectivity';
 import { interpretValues, launchApp, openTab, pressButton } from '../support/appDriver';
+import { visitEveryScreen } from '../support/visitEveryScreen';
 
 const NICE_URL = 'https://www.nice.org.uk/guidance/htg348';
 const NETWORK_API_NAMES = ['fetch', 'XMLHttpRequest', 'WebSocket'];
@@ -35,13 +36,6 @@ function getSourceButton() {
   return within(screen.getByTestId('source-nice')).getByRole('button');
 }
 
-async function visitPages(...buttonNames) {
-  for (const name of buttonNames) {
-    await pressButton(name);
-    await pressButton('Back');
-  }
-}
-
 test('acceptance check 9: offline, an interpretation and the Guide work, and a link needs a connection', async () => {
   const { services } = await launchWithRealConnectivity();
   await interpretValues({ weightKg: 70, 'FIBTEM.a5': 5 });
@@ -58,25 +52,7 @@ test('acceptance check 9: offline, an interpretation and the Guide work, and a l
 
 test('the whole app makes no network request except for a tapped source link', async () => {
   await launchWithRealConnectivity();
-  await visitPages('Scan photo');
-  await interpretValues({ weightKg: 70, 'FIBTEM.a5': 5 });
-  await pressButton('Save');
-  await visitPages(/Show on algorithm/, /About this pattern/);
-  await pressButton('Report');
-  await pressButton('Share');
-  await pressButton('Back');
-  await pressButton('Back');
-
-  await openTab('History');
-  await visitPages(/Unlabeled test/);
-  await openTab('Algorithm');
-  await openTab('Settings');
-  await visitPages(/Reference ranges/, /Dose constants/, /Privacy/, /Disclaimer/);
-  await openTab('Guide');
-  await visitPages(/Tests and channels/, /Fibrinogen calculation/);
-  await pressButton(/Practice cases/);
-  await visitPages(/Hip revision/);
-  await pressButton('Back');
+  await visitEveryScreen();
   await openEvidence();
   expect(networkCalls).toEqual([]);
 
