@@ -66,6 +66,12 @@ describe('running text', () => {
     });
   });
 
+  it('unticks a value after a gap, where its label may have been', () => {
+    const boxes = typesetText('EXTEM: CT 61 s, A5 41 mm, A10 50 mm, MCF 58 mm, ML 4 %', 0, 0);
+    const result = parseBoxes(boxes.filter(({ text }) => text !== '50' && text !== 'MCF'));
+    expect(getIncludedValues(result)).not.toHaveProperty(['EXTEM.a10']);
+  });
+
   it('ignores a number in the prose after a value', () => {
     const result = parseTable('EXTEM: CT 61 s, A5 41 mm. Given 2 units');
     expect(getIncludedValues(result)).toEqual({ 'EXTEM.ct': 61, 'EXTEM.a5': 41 });

@@ -21,7 +21,7 @@ const MIN_ELONGATED_WORD_LENGTH = 3;
 const MAX_HEIGHT_IN_CHARACTERS = 2;
 const MAX_ROW_FIT_WORDS = 110;
 const MAX_COLUMN_FIT_WORDS = 60;
-const MAX_ROW_PAIR_COUNT = 1500;
+const MAX_ROW_PAIR_COUNT = 1000;
 const MAX_COLUMN_PAIR_COUNT = 600;
 const MAX_ROW_HYPOTHESES = 3;
 // Each hypothesis costs one read of every word, so a crowded page gets fewer.

@@ -1,30 +1,14 @@
 import type { Channel, Param } from '../../entities/channel';
-import { getShare, sortBy, takeWhile } from '../collections';
+import { takeWhile } from '../collections';
 import { normalizeText, tokenizeText } from '../text/tokenizeText';
-import { consistsOfReferences } from './detectReferencePage';
 import { mergePhraseLabels } from './mergeLabels';
-import {
-  groupRows,
-  isChannel,
-  isLabel,
-  isNumber,
-  type ChannelItem,
-  type Item,
-  type LabelItem,
-  type Page,
-} from './page';
+import { isChannel, isLabel, isNumber, type ChannelItem, type Item, type LabelItem } from './page';
 import { canBeValueOf, createBlockingDoubt, createReadings, type Cell, type Reading } from './reading';
 
 // In text heights, the unit of every item's position.
 const CHARACTER_WIDTH = 0.5;
 const MAX_ITEMS_PER_LABEL = 12;
-
-const MAX_WORD_GAP = 1.2;
-const MIN_WORD_GAP_SHARE = 0.75;
-// Wide enough for a word that was not read.
-const MAX_SENTENCE_GAP = 5;
-const MIN_NAMES_PER_SENTENCE_ROW = 3;
-const MIN_SENTENCE_NAME_SHARE = 0.6;
+const MIN_CHANNEL_NAME_WIDTH = 2.2;
 
 function createLineItems(line: string): Item[] {
   return mergePhraseLabels(
@@ -66,17 +50,19 @@ function placeChannelsFirst(items: readonly Item[]): Item[] {
   return orderedItems;
 }
 
+function isProse({ token }: Item): boolean {
+  return token.kind === 'unknown' || token.kind === 'referenceHeading' || token.kind === 'gap';
+}
+
 function collectCells(label: LabelItem, followingItems: readonly Item[]): Cell[] {
   const context = takeWhile(
     followingItems,
     (item) => !isLabel(item) && !isChannel(item) && item.token.kind !== 'caption',
   );
   const items = takeWhile(context, ({ token }) => token.kind !== 'blank');
-  const followsProse = takeWhile(items, (item) => !isNumber(item)).some(
-    ({ token }) => token.kind === 'unknown' || token.kind === 'referenceHeading',
-  );
-  const firstNumberIndex = items.findIndex(isNumber);
-  return takeWhile(items.slice(firstNumberIndex), ({ token }) => token.kind !== 'unknown')
+  const leadingItems = takeWhile(items, (item) => !isNumber(item));
+  const followsProse = leadingItems.some(isProse);
+  return takeWhile(items.slice(leadingItems.length), ({ token }) => token.kind !== 'unknown')
     .filter(isNumber)
     .filter((number) => canBeValueOf(number, label))
     .map((number) => ({
@@ -87,7 +73,7 @@ function collectCells(label: LabelItem, followingItems: readonly Item[]): Cell[]
 }
 
 /** A value follows its label in one of `sequences`, and belongs to the latest channel name. */
-function readSequences(sequences: readonly Item[][]): Reading[] {
+export function readSequences(sequences: readonly Item[][]): Reading[] {
   const readings: Reading[] = [];
   let header: ChannelItem | null = null;
   let isHeaderDoubtful = false;
@@ -100,6 +86,8 @@ function readSequences(sequences: readonly Item[][]): Reading[] {
           header !== null && paramsSinceHeader.size === 0 && header.token.channel !== item.token.channel;
         header = item;
         paramsSinceHeader.clear();
+      } else if (item.token.kind === 'gap') {
+        isHeaderDoubtful ||= paramsSinceHeader.size > 0 && item.right - item.left > MIN_CHANNEL_NAME_WIDTH;
       } else if (header && isLabel(item)) {
         // A repeated parameter starts a section whose name was not read.
         isHeaderDoubtful ||= item.token.param !== null && paramsSinceHeader.has(item.token.param);
@@ -116,27 +104,4 @@ function readSequences(sequences: readonly Item[][]): Reading[] {
 /** Reads text without positions, line by line. */
 export function readLines(text: string): Reading[] {
   return readSequences(text.split(/[\r\n]+/).map(createLineItems));
-}
-
-function countNames(items: readonly Item[]): number {
-  return items.filter((item) => isLabel(item) || isChannel(item)).length;
-}
-
-function isSentenceRow(row: readonly Item[]): boolean {
-  if (countNames(row) < MIN_NAMES_PER_SENTENCE_ROW || !row.some(isNumber)) return false;
-  const gaps = row.slice(1).map((item, index) => item.left - row[index]!.right);
-  return (
-    Math.max(...gaps) < MAX_SENTENCE_GAP && getShare(gaps, (gap) => gap < MAX_WORD_GAP) >= MIN_WORD_GAP_SHARE
-  );
-}
-
-/** Reads a page of running text, where a sentence may wrap at any word; `null` for any other page. */
-export function readSentences(page: Page): Reading[] | null {
-  const rows = groupRows(page.items).map((row) => sortBy(row, ({ left }) => left));
-  const sentenceItems = rows.filter(isSentenceRow).flat();
-  const isRunningText =
-    sentenceItems.filter(isChannel).length > page.channels.length / 2 &&
-    countNames(sentenceItems) > MIN_SENTENCE_NAME_SHARE * countNames(page.items);
-  if (!isRunningText) return null;
-  return consistsOfReferences(sentenceItems) ? [] : readSequences([rows.flat()]);
 }

@@ -47,6 +47,8 @@ interface PlainToken {
     | 'referenceHeading'
     // The name of something other than a parameter (`ST:`, `Patient:`); what follows is not a result.
     | 'caption'
+    // A space in a sentence that is wide enough for a word that was not read.
+    | 'gap'
     // Dates, flags and punctuation.
     | 'ignored'
     | 'unknown';
