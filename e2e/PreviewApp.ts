@@ -26,10 +26,12 @@ export class PreviewApp {
   private constructor(
     readonly page: Page,
     language: LanguageCode,
+    expectedError: RegExp | undefined,
   ) {
     this.t = createLocalizer(language, []).t;
-    page.on('pageerror', (error) => this.errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && this.errors.push(message.text()));
+    const recordError = (message: string) => expectedError?.test(message) || this.errors.push(message);
+    page.on('pageerror', (error) => recordError(error.message));
+    page.on('console', (message) => message.type() === 'error' && recordError(message.text()));
   }
 
   static async openState(browser: Browser, url: string, state: ScreenState, language: LanguageCode = 'en') {
@@ -40,7 +42,7 @@ export class PreviewApp {
       reducedMotion: 'reduce',
     });
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    const app = new PreviewApp(page, language);
+    const app = new PreviewApp(page, language, state.expectedError);
     await page.goto(`${url}/?${state.query ?? ''}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await page.getByRole('heading').first().waitFor({ timeout: FIRST_BUNDLE_TIMEOUT_MS });
     if (!state.keepsDisclaimer) await app.pressButton(app.t('common.disclaimer.accept'));

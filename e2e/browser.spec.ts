@@ -64,10 +64,7 @@ describe('every state has no overflow and no console error', { concurrency: 3 },
         await app.page.close();
 
         assert.deepEqual(problems, []);
-        assert.deepEqual(
-          app.errors.filter((error) => !state.expectedError?.test(error)),
-          [],
-        );
+        assert.deepEqual(app.errors, []);
       });
     }
   }

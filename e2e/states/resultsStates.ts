@@ -44,5 +44,22 @@ export const RESULTS_STATES: ScreenState[] = [
   },
   { name: 'results-saved', open: saveMainCase },
   { name: 'results-could-not-save', query: 'fail=setItem&key=record', open: saveMainCase },
+  {
+    name: 'results-reopened',
+    query: 'seed=history',
+    async open(app) {
+      await app.openTab('History');
+      await app.page.getByTestId('history-record').nth(2).click();
+      await app.waitForText(app.t('results.recordCaveat'));
+    },
+  },
+  {
+    name: 'results-aged',
+    query: 'seed=staleDraft',
+    async open(app) {
+      await app.pressButton(app.t('entry.patientCheck.edit'));
+      await app.interpretValues();
+    },
+  },
   { name: 'results-comparison', query: 'seed=repeatTest', open: (app) => app.interpretValues() },
 ];

@@ -16,6 +16,11 @@ import { CHANNEL_COLORS } from './channelColors';
 /** Seven columns need this window width at the default text size; below it the table splits in two. */
 const SINGLE_TABLE_MIN_WIDTH = 360;
 
+/** Times have up to four digits, and the other values up to three. */
+function getCellStyle(param: Param) {
+  return PARAM_UNITS[param] === 's' ? styles.timeCell : styles.cell;
+}
+
 function ValueCell({
   result,
   param,
@@ -32,7 +37,7 @@ function ValueCell({
     <AppText
       variant={arrow ? 'detailStrong' : 'detail'}
       color={arrow ? 'warning' : 'text'}
-      style={styles.cell}
+      style={getCellStyle(param)}
     >
       {value === null ? BLANK_VALUE_TEXT : `${formatNumber(value)}${arrow}`}
     </AppText>
@@ -52,7 +57,7 @@ function TablePart({ source, params }: { source: MeasurementSource; params: read
       <Row aria-hidden gap="xxs" style={styles.row}>
         <AppText style={styles.channelCell} />
         {params.map((param) => (
-          <AppText key={param} variant="label" color="secondary" style={styles.cell}>
+          <AppText key={param} variant="label" color="secondary" style={getCellStyle(param)}>
             {formatParamName(param)}
             {'\n'}
             <AppText variant="caption" color="secondary">
@@ -100,6 +105,7 @@ export function ValuesTable({ source }: { source: MeasurementSource }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.xs + SPACE.xxs },
-  channelCell: { flex: 1.3 },
+  channelCell: { flex: 1.5 },
+  timeCell: { flex: 1.25, textAlign: 'right' },
   cell: { flex: 1, textAlign: 'right' },
 });
