@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-/** Lists the visible texts and inputs that cross the window's sides, or that are wider than their own box. */
+/** Lists the visible texts and inputs that cross the window's sides, or that are wider than their own box. A text input may scroll; a number may not. */
 export function findOverflow(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const problems: string[] = [];
@@ -14,7 +14,10 @@ export function findOverflow(page: Page): Promise<string[]> {
       if (width === 0) continue;
       const text = element.textContent || element.getAttribute('aria-label');
       if (left < -1 || right > window.innerWidth + 1) problems.push(`outside the window: ${text}`);
-      else if (element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + 1) {
+      else if (
+        !element.matches('input:not([inputmode=decimal])') &&
+        element.scrollWidth > element.clientWidth + 1
+      ) {
         problems.push(`clipped: ${text}`);
       }
     }

@@ -32,6 +32,10 @@ export const ENTRY_STATES: ScreenState[] = [
     name: 'new-probable-typo',
     open: (app) => app.typeValues({ 'EXTEM.a5': 54, 'EXTEM.mcf': 45, weightKg: 7, label: '' }),
   },
+  {
+    name: 'new-flat-trace',
+    open: (app) => app.typeValues({ weightKg: '103.5', 'EXTEM.ct': 3600, 'EXTEM.a5': 0, 'EXTEM.ml': '17.5' }),
+  },
   { name: 'new-range-sets', open: (app) => app.page.getByTestId('range-set-button').click() },
   { name: 'new-restored', query: 'seed=draft' },
   { name: 'new-undo', query: 'seed=draft', open: (app) => app.pressButton(app.t('entry.startNewCase')) },

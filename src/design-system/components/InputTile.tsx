@@ -26,6 +26,8 @@ export interface InputTileProps extends Omit<TextInputProps, 'style' | 'children
   isNumeric?: boolean;
   /** Uses the card color, where the field color would not stand out. */
   isOnTint?: boolean;
+  /** Uses smaller digits, for a value that would not fit otherwise. */
+  isCondensed?: boolean;
   /** Under the caption. */
   children?: ReactNode;
   ref?: Ref<InputHandle>;
@@ -41,6 +43,7 @@ export function InputTile(props: InputTileProps) {
     icon,
     isNumeric,
     isOnTint,
+    isCondensed,
     children,
     ref,
     ...inputProps
@@ -101,6 +104,7 @@ export function InputTile(props: InputTileProps) {
           style={[
             styles.input,
             isNumeric ? TEXT_STYLES.fieldValue : styles.text,
+            isCondensed && styles.condensed,
             { color: colors[valueColor] },
           ]}
         />
@@ -129,5 +133,6 @@ const useStyles = createThemedStyles((colors) => ({
   focused: { borderColor: colors.accent },
   // The tile's border shows the focus, so the input draws no outline of its own.
   input: { flex: 1, minWidth: 0, minHeight: 28, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  condensed: { fontSize: 15 },
   text: { fontFamily: FONT_FAMILY.semibold, fontSize: 17 },
 }));

@@ -13,8 +13,12 @@ import { BLANK_VALUE_TEXT, formatParamName, formatReading, RANGE_ARROWS } from '
 import { useLocalizer } from '../i18n/useLocalizer';
 import { CHANNEL_COLORS } from './channelColors';
 
-/** Seven columns need this window width at the default text size; below it the table splits in two. */
-const SINGLE_TABLE_MIN_WIDTH = 360;
+/** How many parameters one table holds from a given window width, at the default text size. */
+const PARAMS_PER_TABLE = [
+  { minWidth: 360, paramCount: 6 },
+  { minWidth: 240, paramCount: 3 },
+];
+const MIN_PARAMS_PER_TABLE = 2;
 
 /** Times have up to four digits, and the other values up to three. */
 function getCellStyle(param: Param) {
@@ -94,13 +98,16 @@ function TablePart({ source, params }: { source: MeasurementSource; params: read
 /** Every entered value, with an arrow when it is out of range. */
 export function ValuesTable({ source }: { source: MeasurementSource }) {
   const { width, fontScale } = useWindowDimensions();
-  if (width >= SINGLE_TABLE_MIN_WIDTH * fontScale) return <TablePart source={source} params={PARAMS} />;
-  return (
-    <>
-      <TablePart source={source} params={PARAMS.slice(0, 3)} />
-      <TablePart source={source} params={PARAMS.slice(3)} />
-    </>
-  );
+  const paramCount =
+    PARAMS_PER_TABLE.find(({ minWidth }) => width >= minWidth * fontScale)?.paramCount ??
+    MIN_PARAMS_PER_TABLE;
+  return Array.from({ length: PARAMS.length / paramCount }, (_, index) => (
+    <TablePart
+      key={index}
+      source={source}
+      params={PARAMS.slice(index * paramCount, (index + 1) * paramCount)}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

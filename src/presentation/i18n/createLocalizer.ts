@@ -38,6 +38,9 @@ const DEFAULT_DECIMAL_SEPARATORS: Record<LanguageCode, string> = { en: '.', es: 
 const MAX_FRACTION_DIGIT_COUNT = 6;
 const NO_BREAK_SPACE = '\u00a0';
 
+const SPACE_BEFORE_SIGN = / (?=[:;?!%»])/g;
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:s|min|h|mm|g|mg|kg|mL)\b)/g;
+
 const i18n = new I18n({ en, es, fr });
 // French uses the singular for 0 as well as 1.
 i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
@@ -68,7 +71,9 @@ export function createLocalizer(
     language,
     t(key, values) {
       const message = i18n.t(key, { ...values, locale: language });
-      return message.replace(/ (?=[:;?!%»])/g, NO_BREAK_SPACE);
+      return message
+        .replace(SPACE_BEFORE_SIGN, NO_BREAK_SPACE)
+        .replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`);
     },
     formatNumber(value, fractionDigitCount) {
       const digits =

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, createThemedStyles, MAX_WIDTH, MIN_TOUCH_SIZE, SPACE, useColors } from '../../design-system';
 import { FieldRegistry, FieldRegistryContext } from '../components/keypad/fieldRegistry';
 import { KeypadToolbar } from '../components/keypad/KeypadToolbar';
+import { HeaderWash } from './HeaderWash';
 import { PageScrollView } from './PageScrollView';
 import { useBottomClearance } from './useBottomClearance';
 import { useLayoutClass } from './useLayoutClass';
@@ -60,7 +61,7 @@ export function PageFrame(props: Props) {
   return (
     <FieldRegistryContext value={fieldRegistry}>
       <View style={styles.page}>
-        <LinearGradient colors={[colors.headerWash, colors.canvas]} style={styles.wash} />
+        <HeaderWash />
         <Column fill style={{ marginTop: insets.top, marginLeft: insets.left, marginRight: insets.right }}>
           {isHeaderPinned && headerView}
           {isScrollable ? (
@@ -103,7 +104,7 @@ export function PageFrame(props: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.canvas },
-  wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 320 },
+
   header: { paddingTop: SPACE.md, paddingBottom: SPACE.md },
   footerBackdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   fade: { height: SPACE.lg },

@@ -12,6 +12,7 @@ import {
   type IconName,
 } from '../../design-system';
 import { useLocalizer } from '../i18n/useLocalizer';
+import { HeaderWash } from '../layout/HeaderWash';
 import { useLayoutClass } from '../layout/useLayoutClass';
 import type { TabParams } from './routes';
 
@@ -68,6 +69,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     : [styles.bottomContainer, { paddingBottom: Math.max(insets.bottom, SPACE.md) }];
   return (
     <View style={containerStyle} onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
+      {hasSideBar && <HeaderWash />}
       <FrostedPill role="tablist" style={hasSideBar ? styles.sidePill : styles.bottomPill}>
         {state.routes.map((route, index) => (
           <TabButton

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText, Icon, Row, type IconName } from '../../../design-system';
 import { splitFieldKey, type FieldKey } from '../../../domain/entities/channel';
 import { getRangeStatus, type Limits, type RangeStatus } from '../../../domain/entities/rangeSet';
@@ -26,6 +27,9 @@ const STATUS_APPEARANCES: Record<RangeStatus | 'error', { tone?: 'warning' | 'cr
     error: { tone: 'critical', icon: 'alert-circle' },
   };
 
+/** Below this, a field holds three full-size digits beside its arrow instead of four. */
+const NARROW_WINDOW_WIDTH = 370;
+
 interface Props {
   fieldKey: FieldKey;
   limits: Limits;
@@ -39,6 +43,8 @@ export const ValueField = memo(function ValueField({ fieldKey, limits, previousV
   const { t, formatNumber } = localizer;
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => state.entry.form.fieldTexts[fieldKey] ?? '');
+
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   const { param } = splitFieldKey(fieldKey);
   const { value, errorCode } = parseFieldText(text, param);
@@ -61,6 +67,7 @@ export const ValueField = memo(function ValueField({ fieldKey, limits, previousV
     <FormField
       {...STATUS_APPEARANCES[errorCode ? 'error' : status]}
       isNumeric
+      isCondensed={text.length > (isNarrow ? 3 : 4)}
 
       index={getFieldIndex(fieldKey)}
       name={name}
@@ -76,7 +83,7 @@ export const ValueField = memo(function ValueField({ fieldKey, limits, previousV
     >
       {previousText && (
         <Row aria-hidden gap="xxs">
-          <Icon name="time-outline" size={12} color="secondary" />
+          {!isNarrow && <Icon name="time-outline" size={12} color="secondary" />}
           <AppText variant="caption" color="secondary">
             {previousText}
           </AppText>
