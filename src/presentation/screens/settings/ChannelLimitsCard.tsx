@@ -1,16 +1,17 @@
+import { memo } from 'react';
 import { Notice } from '../../../design-system';
 import { PARAMS, toFieldKey, type Channel } from '../../../domain/entities/channel';
 import { CollapsibleChannelCard, type BadgeProps } from '../../components/CollapsibleChannelCard';
 import type { Localizer } from '../../i18n/createLocalizer';
 import { useLocalizer } from '../../i18n/useLocalizer';
-import type { LimitInput, LimitKey } from './limitForm';
+import { haveEqualInputProps, type LimitInput, type LimitKey } from './limitForm';
 import { LimitRow } from './LimitRow';
 
 interface Props {
   channel: Channel;
   inputs: LimitInput[];
   isExpanded: boolean;
-  onExpansionChange: (isExpanded: boolean) => void;
+  onExpansionChange: (channel: Channel, isExpanded: boolean) => void;
   onChangeText: (limitKey: LimitKey, text: string) => void;
 }
 
@@ -22,12 +23,14 @@ function getBadge(inputs: LimitInput[], { t }: Localizer): BadgeProps | null {
   return { tone: 'accent', icon: 'pencil', label: t('settings.ranges.editedCount', { count: editedCount }) };
 }
 
-export function ChannelLimitsCard({ channel, inputs, onChangeText, ...expansionProps }: Props) {
+export const ChannelLimitsCard = memo(function ChannelLimitsCard(props: Props) {
+  const { channel, inputs, isExpanded, onExpansionChange, onChangeText } = props;
   const localizer = useLocalizer();
   const { t } = localizer;
   return (
     <CollapsibleChannelCard
-      {...expansionProps}
+      isExpanded={isExpanded}
+      onExpansionChange={(isNowExpanded) => onExpansionChange(channel, isNowExpanded)}
       channel={channel}
       badge={getBadge(inputs, localizer)}
       headerTestID={`limits-header-${channel}`}
@@ -49,4 +52,4 @@ export function ChannelLimitsCard({ channel, inputs, onChangeText, ...expansionP
       ))}
     </CollapsibleChannelCard>
   );
-}
+}, haveEqualInputProps);

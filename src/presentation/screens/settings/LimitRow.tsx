@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { AppText, Column, ReflowGrid, Row } from '../../../design-system';
 import { PARAM_UNITS, splitFieldKey, type Param } from '../../../domain/entities/channel';
 import { FieldError } from '../../components/keypad/FieldError';
 import { formatFieldError, formatFieldName, formatParamName, getFieldUnit } from '../../format/fieldText';
 import type { Localizer } from '../../i18n/createLocalizer';
 import { useLocalizer } from '../../i18n/useLocalizer';
-import type { LimitInput, LimitKey } from './limitForm';
+import { haveEqualInputProps, type LimitInput, type LimitKey } from './limitForm';
 import { ProtocolField } from './ProtocolField';
 
 /** At the default text size; fits "MCF". */
@@ -52,11 +51,7 @@ interface Props {
   onChangeText: ChangeHandler;
 }
 
-function haveSameInputs(previous: Props, next: Props): boolean {
-  return previous.inputs.every((input, index) => shallowEqual(input, next.inputs[index]));
-}
-
-/** Memoized, so that a keystroke renders one row and not thirty. `onChangeText` must be stable. */
+/** Memoized, so that a keystroke renders one row and not thirty. */
 export const LimitRow = memo(function LimitRow({ param, inputs, onChangeText }: Props) {
   const localizer = useLocalizer();
   const { fontScale } = useWindowDimensions();
@@ -83,4 +78,4 @@ export const LimitRow = memo(function LimitRow({ param, inputs, onChangeText }: 
       })}
     </Column>
   );
-}, haveSameInputs);
+}, haveEqualInputProps);

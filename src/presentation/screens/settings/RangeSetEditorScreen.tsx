@@ -49,8 +49,11 @@ export function RangeSetEditorScreen({ route }: ScreenProps<'RangeSetEditor'>) {
     (limitKey: LimitKey, text: string) => setTypedTexts((texts) => ({ ...texts, [limitKey]: text })),
     [],
   );
-  const setExpansion = (channel: Channel, isExpanded: boolean) =>
-    setExpansionByChannel({ ...expansionByChannel, [channel]: isExpanded });
+  const setExpansion = useCallback(
+    (channel: Channel, isExpanded: boolean) =>
+      setExpansionByChannel((expansions) => ({ ...expansions, [channel]: isExpanded })),
+    [],
+  );
   const commitRangeSet = (newRangeSet: RangeSet) => {
     setTypedTexts({});
     return dispatch(saveRangeSet(newRangeSet));
@@ -61,7 +64,7 @@ export function RangeSetEditorScreen({ route }: ScreenProps<'RangeSetEditor'>) {
       channel={channel}
       inputs={inputs.filter((input) => getChannel(input) === channel)}
       isExpanded={expansionByChannel[channel] ?? false}
-      onExpansionChange={(isExpanded) => setExpansion(channel, isExpanded)}
+      onExpansionChange={setExpansion}
       onChangeText={setLimitText}
     />
   );

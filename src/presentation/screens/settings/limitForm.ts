@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { DEFAULT_RANGE_SETS } from '../../../config/defaultRangeSets';
 import { FIELD_KEYS, splitFieldKey, type FieldKey } from '../../../domain/entities/channel';
 import { getFieldLimits, type Limits, type RangeSet } from '../../../domain/entities/rangeSet';
@@ -33,6 +34,15 @@ export interface LimitInput {
   isEdited: boolean;
   /** Differs from the limit in use. */
   isUnsaved: boolean;
+}
+
+/** A comparer for `memo`: `inputs` is rebuilt on every keystroke, so its items are compared by value. */
+export function haveEqualInputProps<Props extends { inputs: LimitInput[] }>(
+  previous: Props,
+  next: Props,
+): boolean {
+  const areInputsEqual = previous.inputs.every((input, index) => shallowEqual(input, next.inputs[index]));
+  return areInputsEqual && shallowEqual(previous, { ...next, inputs: previous.inputs });
 }
 
 /** Crossed limits are the high limit's error when only that one was typed. */

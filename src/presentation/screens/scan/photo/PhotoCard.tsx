@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Badge,
@@ -29,7 +30,7 @@ interface Props {
 }
 
 /** The part of the photo that holds the values, over the number of rows with each mark. */
-export function PhotoCard({ photo, rows, maxPhotoHeight, onPress }: Props) {
+export const PhotoCard = memo(function PhotoCard({ photo, rows, maxPhotoHeight, onPress }: Props) {
   const { t } = useLocalizer();
   const [width, handleLayout] = useMeasuredWidth(useWindowDimensions().width - 2 * SPACE.lg);
 
@@ -64,7 +65,7 @@ export function PhotoCard({ photo, rows, maxPhotoHeight, onPress }: Props) {
       </Touchable>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },

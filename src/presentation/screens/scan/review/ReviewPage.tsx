@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Column, Row, SPACE, useAnnouncement } from '../../../../design-system';
 import type { ScanResult } from '../../../../domain/scan/scanTypes';
@@ -43,14 +43,17 @@ export function ReviewPage({ photo, result, onRetake }: Props) {
     );
   }, []);
 
-  const openViewer = () => {
+  const openViewer = useCallback(() => {
     Keyboard.dismiss();
     setIsViewerOpen(true);
-  };
+  }, []);
+
+  // The outlines on the photo follow an edit at low priority, after the keystroke is drawn.
+  const outlinedRows = useDeferredValue(rows);
 
   const maxPhotoHeight = height * MAX_PHOTO_HEIGHT_RATIOS[hasTwoColumns ? 'twoColumns' : 'oneColumn'];
   const photoSection = (
-    <PhotoCard photo={photo} rows={rows} maxPhotoHeight={maxPhotoHeight} onPress={openViewer} />
+    <PhotoCard photo={photo} rows={outlinedRows} maxPhotoHeight={maxPhotoHeight} onPress={openViewer} />
   );
   const channelCards = <ChannelCards photo={photo} rows={rows} onRowChange={replaceRow} />;
 
