@@ -14,7 +14,7 @@ import { useLocalizer } from '../../i18n/useLocalizer';
 const CurveStrip = memo(function CurveStrip({ channels, rangeSet }: MeasurementSource) {
   const extent = getCurveExtent(channels);
   return (
-    <Row aria-hidden gap="xs">
+    <Row aria-hidden>
       {channels.map((result) => (
         <Column key={result.channel} fill style={styles.curve}>
           <CurveThumbnail result={result} limits={rangeSet.limits[result.channel]} extent={extent} />
