@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, ColorSchemeContext, Column, Notice, Row } from '../../../design-system';
 import { useLocalizer } from '../../i18n/useLocalizer';
@@ -26,8 +26,6 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const previousTest = useEarlierTests(interpretation.earlierTestIds).tests.at(-1);
   const imageSourceRef = useRef<ViewHandle>(null);
   const [status, setStatus] = useState<ShareStatus>('idle');
-  // False on the first render only, so that the hidden copy does not delay the visible report.
-  const isPageDrawn = useDeferredValue(true, false);
   const isPreparing = status === 'preparing';
 
   const shareImage = async (dialogTitle: string) => {
@@ -94,9 +92,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
 
   return (
     <Column fill>
-      {isPageDrawn && (
-        <ReportImageSource ref={imageSourceRef} interpretation={interpretation} previousTest={previousTest} />
-      )}
+      <ReportImageSource ref={imageSourceRef} interpretation={interpretation} previousTest={previousTest} />
       <StackPage title={t('report.title')} subtitle={t('report.subtitle')} footer={footer}>
         <ColorSchemeContext value="light">
           <Card>
