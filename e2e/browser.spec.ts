@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { after, before, describe, test } from 'node:test';
 import type { Browser } from 'playwright-core';
 import { LANGUAGES } from '../src/domain/entities/settings';
@@ -12,6 +13,8 @@ import { openReport } from './states/reportStates';
 import { MAIN_CASE } from './states/resultsStates';
 
 const WIDTHS = [320, 390, 1024];
+/** One core stays free for the bundler. */
+const PAGE_COUNT = Math.max(1, availableParallelism() - 1);
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
 
@@ -51,7 +54,7 @@ test('the report image is at least 1,080 px wide and holds more than the visible
   await app.page.close();
 });
 
-describe('every state has no overflow and no console error', { concurrency: 3 }, () => {
+describe('every state has no overflow and no console error', { concurrency: PAGE_COUNT }, () => {
   for (const state of SCREEN_STATES) {
     for (const language of LANGUAGES) {
       test(`${state.name} (${language})`, async () => {

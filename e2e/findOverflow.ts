@@ -1,6 +1,9 @@
 import type { Page } from 'playwright-core';
 
-/** Lists the visible texts and inputs that cross the window's sides, or that are wider than their own box. A text input may scroll; a number may not. */
+/**
+ * Lists the visible texts and inputs that cross the window's sides, are wider than their own box, or break
+ * inside a word. A text input may scroll; a number may not.
+ */
 export function findOverflow(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const problems: string[] = [];
@@ -19,6 +22,19 @@ export function findOverflow(page: Page): Promise<string[]> {
         element.scrollWidth > element.clientWidth + 1
       ) {
         problems.push(`clipped: ${text}`);
+      }
+    }
+
+    const textNodes = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const wordRange = document.createRange();
+    for (let node = textNodes.nextNode(); node; node = textNodes.nextNode()) {
+      for (const { 0: word, index } of node.textContent.matchAll(/[\p{L}\d]+/gu)) {
+        wordRange.setStart(node, index);
+        wordRange.setEnd(node, index + word.length);
+        const lineTops = new Set(
+          [...wordRange.getClientRects()].filter(({ width }) => width > 0).map(({ top }) => Math.round(top)),
+        );
+        if (lineTops.size > 1) problems.push(`word split across lines: ${word}`);
       }
     }
     return problems;

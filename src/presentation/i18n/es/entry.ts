@@ -7,7 +7,7 @@ export const entry: typeof english = {
   newCase: 'Nuevo caso',
   scan: 'Escanear',
   label: 'Etiqueta',
-  labelHint: 'sin nombres ni NHC',
+  labelHint: 'sin nombre ni ID',
   labelPlaceholder: 'Opcional',
   weight: 'Peso',
   weightSpoken: 'Peso, kilogramos',

@@ -101,7 +101,7 @@ export const settings: typeof english = {
     },
     labels: {
       title: 'Des libellés anonymes',
-      body: 'Indiquez une salle ou un lit, jamais un nom ni un numéro de dossier. Le libellé figure sur le compte rendu.',
+      body: 'Indiquez une salle ou un lit, jamais un nom ni un numéro de dossier. Le libellé figure sur le rapport.',
     },
     photos: {
       title: 'Photos',
@@ -109,7 +109,7 @@ export const settings: typeof english = {
     },
     sharing: {
       title: 'Ce qui quitte le téléphone',
-      body: 'Seulement un compte rendu que vous partagez. Ouvrir une source du Guide contacte ce site, sans lui transmettre de données de test.',
+      body: 'Seulement un rapport que vous partagez. Ouvrir une source du Guide contacte ce site, sans lui transmettre de données de test.',
     },
     deletion: {
       title: 'Supprimer vos données',

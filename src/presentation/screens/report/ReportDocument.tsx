@@ -35,7 +35,7 @@ export const ReportDocument = memo(function ReportDocument({ interpretation, pre
   return (
     <Column gap="md">
       <Column gap="xxs">
-        <Row justify="space-between" align="flex-start">
+        <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <AppText role="heading" variant="heading">
             {label || t('report.documentTitle')}
           </AppText>
