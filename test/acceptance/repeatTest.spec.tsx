@@ -69,6 +69,13 @@ test('repeat test: a failed save says so and stays on Results', async () => {
   expect(screen.getByRole('heading', { name: 'Results' })).toBeOnTheScreen();
 });
 
+test('repeat test: a saved result needs no second write', async () => {
+  await pressButton('Save');
+  app.storage.failAlways('setItem', 'record');
+  await repeatTest();
+  expect(getField('FIBTEM.a5')).toHaveAccessibleName(/was 5/);
+});
+
 test('repeat test: a previous value is a hint that does not count as an entry', async () => {
   await repeatTest();
   expect(getField('EXTEM.ct')).toHaveAccessibleName(/was 96/);

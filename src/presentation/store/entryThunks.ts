@@ -95,9 +95,13 @@ function repeatFrom(
   };
 }
 
-/** Saves the result that Results shows, then starts the test that follows it. */
+/** Saves the result that Results shows, unless it is saved already, then starts the test that follows it. */
 export function repeatShownTest(localizer: Localizer): AppThunk<Promise<RepeatOutcome>> {
-  return (dispatch) => dispatch(repeatFrom(() => dispatch(saveEntry()), localizer));
+  return (dispatch, getState) => {
+    dispatch(applyPendingWeight());
+    const { savedRecord } = getState().entry;
+    return dispatch(repeatFrom(async () => savedRecord ?? dispatch(saveEntry()), localizer));
+  };
 }
 
 /** The form's stored record. Saves the form only when it has none, so an abandoned edit overwrites nothing. */
