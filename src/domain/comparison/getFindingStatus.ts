@@ -1,4 +1,5 @@
 import { getFieldValue, type FieldKey } from '../entities/channel';
+import { hasFinding } from '../entities/evaluation';
 import type { Finding, FindingCode } from '../entities/finding';
 import type { Interpretation } from '../entities/interpretation';
 import { getFieldLimits, getRangeStatus, type RangeStatus } from '../entities/rangeSet';
@@ -28,7 +29,7 @@ function isBlank(test: Interpretation, fieldKey: FieldKey): boolean {
 }
 
 function getPresentStatus(finding: Finding, previous: Interpretation): FindingStatus {
-  if (previous.findings.some(({ code }) => code === finding.code)) return 'persisting';
+  if (hasFinding(previous, finding.code)) return 'persisting';
   if (previous.notAssessable.some(({ code }) => code === finding.code)) return 'nowAssessable';
 
   const isInNewChannels =

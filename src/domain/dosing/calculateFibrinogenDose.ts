@@ -22,7 +22,7 @@ export interface FibrinogenDose {
   isAboveUsualFirstDose: boolean;
 }
 
-const MILLIGRAMS_PER_GRAM = 1000;
+export const MILLIGRAMS_PER_GRAM = 1000;
 
 /** Rounds half up to a multiple of `step`, and never to 0. */
 function roundToStep(value: number, step: number): number {

@@ -1,6 +1,6 @@
 import type { ChannelResult, FieldKey } from './channel';
 import type { DoseConstants, DoseResult } from './dose';
-import type { Finding, NotAssessablePattern } from './finding';
+import type { Finding, FindingCode, NotAssessablePattern } from './finding';
 import type { RangeSet } from './rangeSet';
 
 export const CLINICAL_CONTEXTS = [
@@ -57,4 +57,8 @@ export interface Evaluation {
   /** Out-of-range fields that are in no finding's evidence. */
   otherOutOfRangeFields: FieldKey[];
   typoPrompts: TypoPrompt[];
+}
+
+export function hasFinding({ findings }: Evaluation, code: FindingCode): boolean {
+  return findings.some((finding) => finding.code === code);
 }

@@ -1,5 +1,6 @@
 import {
   calculateFibrinogenDose,
+  MILLIGRAMS_PER_GRAM,
   type FibrinogenDose,
   type FibrinogenDoseInput,
 } from '../../domain/dosing/calculateFibrinogenDose';
@@ -32,8 +33,6 @@ type DoseSource = Pick<
   Interpretation,
   'doses' | 'findings' | 'weightKg' | 'channels' | 'rangeSet' | 'doseConstants'
 >;
-
-const MILLIGRAMS_PER_GRAM = 1000;
 
 function formatFibrinogenDose(
   input: FibrinogenDoseInput,

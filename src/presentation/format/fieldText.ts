@@ -24,6 +24,11 @@ export function formatParamName(param: Param): string {
   return param.toUpperCase();
 }
 
+/** `CT 96 s` */
+export function formatParamValue(param: Param, value: number, { formatQuantity }: Localizer): string {
+  return `${formatParamName(param)} ${formatQuantity(value, PARAM_UNITS[param])}`;
+}
+
 /** `FIBTEM A5` */
 export function formatFieldName(fieldKey: FieldKey): string {
   const { channel, param } = splitFieldKey(fieldKey);

@@ -10,6 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { MOTION_DURATION_MS } from '../../../design-system';
 import {
   IDENTITY_TRANSFORM,
   invertPoint,
@@ -21,7 +22,6 @@ import {
   type ZoomTransform,
 } from './zoomTransform';
 
-const ANIMATION_DURATION_MS = 200;
 const DOUBLE_TAP_DELAY_MS = 220;
 const TAP_MAX_DISTANCE = 10;
 
@@ -67,7 +67,7 @@ export function useZoom({ viewport, content = viewport, testID, onTap }: ZoomOpt
     const center = { x: bounds.viewport.width / 2, y: bounds.viewport.height / 2 };
     const target = scaleAbout(transform.get(), scale, center, bounds);
     settledScale.set(target.scale);
-    transform.set(withTiming({ ...target }, { duration: ANIMATION_DURATION_MS }));
+    transform.set(withTiming({ ...target }, { duration: MOTION_DURATION_MS }));
   }
 
   /** A pan calls it too, because it stops an animation short of its target scale. */

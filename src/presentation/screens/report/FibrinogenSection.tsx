@@ -1,5 +1,6 @@
 import { AppText, Column } from '../../../design-system';
 import { AMPLITUDE_PARAMS, getFieldValue, toFieldKey } from '../../../domain/entities/channel';
+import { hasFinding } from '../../../domain/entities/evaluation';
 import type { Interpretation } from '../../../domain/entities/interpretation';
 import { FindingDose } from '../../components/evaluation/FindingDose';
 import { ReadingChips } from '../../components/ReadingChips';
@@ -7,7 +8,7 @@ import { useLocalizer } from '../../i18n/useLocalizer';
 
 export function FibrinogenSection({ interpretation }: { interpretation: Interpretation }) {
   const { t } = useLocalizer();
-  const hasDeficit = interpretation.findings.some(({ code }) => code === 'FIBRINOGEN_DEFICIT');
+  const hasDeficit = hasFinding(interpretation, 'FIBRINOGEN_DEFICIT');
   const amplitudeFields = AMPLITUDE_PARAMS.map((param) => toFieldKey('FIBTEM', param)).filter(
     (fieldKey) => getFieldValue(interpretation.channels, fieldKey) !== null,
   );

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Card, GroupedList, GroupedListItem, Notice } from '../../../design-system';
+import { hasFinding } from '../../../domain/entities/evaluation';
 import type { Interpretation } from '../../../domain/entities/interpretation';
 import { ComparisonDetails } from '../../components/comparison/ComparisonDetails';
 import { TrendCard } from '../../components/comparison/TrendCard';
@@ -35,7 +36,7 @@ export const ResultsContent = memo(function ResultsContent({
 
   const { tests: earlierTests, hasMissingTests } = useEarlierTests(interpretation.earlierTestIds);
   const previousTest = earlierTests.at(-1);
-  const hasFibrinogenDeficit = interpretation.findings.some(({ code }) => code === 'FIBRINOGEN_DEFICIT');
+  const hasFibrinogenDeficit = hasFinding(interpretation, 'FIBRINOGEN_DEFICIT');
 
   const conclusion = (
     <>
